@@ -1,0 +1,28 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+
+export type TabRoutes = {
+  Home: undefined;
+  Runs: undefined;
+  Badges: undefined;
+  Shop: undefined;
+  Profile: undefined;
+};
+
+export type RootRoutes = {
+  Welcome: undefined;
+  Restore: undefined;
+  Adopt: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  PreRun: undefined;
+  LiveRun: undefined;
+  Summary: undefined;
+  RunDetail: { runId: string };
+  Privacy: undefined;
+};
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation's way to type useNavigation
+  namespace ReactNavigation {
+    interface RootParamList extends RootRoutes {}
+  }
+}

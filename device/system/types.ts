@@ -1,0 +1,10 @@
+import type { Units } from '@kilopaw/rules';
+
+export type System = {
+  /** A random lowercase UUID. */
+  newId(): string;
+  /** Opens Kilopaw's page in the phone's settings. */
+  openSettings(): Promise<void>;
+  /** The distance unit of the phone's region. */
+  regionUnits(): Units;
+};
