@@ -1,1 +1,15 @@
-export {};
+export { BESTS, bestSecondsOf } from './bests';
+export { cleanFixes, type CleanedRun, type RawRun } from './clean-fixes';
+export {
+  metersBetween,
+  moveBy,
+  offsetFrom,
+  routeMeters,
+  stretchesOf,
+  type Position,
+} from './geometry';
+export { factsOfRecording } from './recording-facts';
+export { fastestSplit, splitsOf, type Split } from './splits';
+export type { RunTotals } from './timeline';
+export { createTrack, type Motion, type Track } from './track';
+export { trimRecording } from './trim';

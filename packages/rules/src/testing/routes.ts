@@ -1,0 +1,96 @@
+import { moveBy, type Position } from '../route/geometry';
+import type { Fix, RoutePoint } from '../types';
+
+/** A piece of a journey at one speed and heading. */
+export type Leg = {
+  seconds: number;
+  metersPerSecond: number;
+  /** Clockwise from north. */
+  headingDegrees?: number;
+  hasSignal?: boolean;
+};
+
+export type FixOptions = {
+  /** Epoch milliseconds. */
+  startedAt?: number;
+  origin?: Position;
+  acc?: number;
+  /** The standard deviation of each fix's own error, both northward and eastward. */
+  noiseMeters?: number;
+  reportedSpeed?: 'true' | 'none' | 'zero';
+  seed?: number;
+};
+
+export const ROUTE_STARTED_AT = Date.parse('2026-05-04T07:00:00Z');
+export const ROUTE_ORIGIN: Position = { lat: 48.8566, lng: 2.3522 };
+
+export function moving(meters: number, metersPerSecond = 10 / 3, headingDegrees = 0): Leg {
+  return { seconds: meters / metersPerSecond, metersPerSecond, headingDegrees };
+}
+
+export function standing(seconds: number): Leg {
+  return { seconds, metersPerSecond: 0 };
+}
+
+/** A fix at the start, then about one a second, with one at the very end of each leg. */
+export function fixesAlong(legs: Leg[], options: FixOptions = {}): Fix[] {
+  const { acc = 5, noiseMeters = 0, reportedSpeed = 'true', seed = 1 } = options;
+  const noise = seededNoise(seed);
+  let position = options.origin ?? ROUTE_ORIGIN;
+  let t = options.startedAt ?? ROUTE_STARTED_AT;
+
+  function fixHere(metersPerSecond: number): Fix {
+    const error = { eastMeters: noise() * noiseMeters, northMeters: noise() * noiseMeters };
+    const fix: Fix = { ...moveBy(position, error), t: Math.round(t), acc };
+    if (reportedSpeed !== 'none') fix.speed = reportedSpeed === 'true' ? metersPerSecond : 0;
+    return fix;
+  }
+
+  const fixes = [fixHere(legs[0]?.metersPerSecond ?? 0)];
+  for (const { seconds, metersPerSecond, headingDegrees = 0, hasSignal = true } of legs) {
+    const fixCount = Math.max(1, Math.round(seconds));
+    const stepMeters = (seconds * metersPerSecond) / fixCount;
+    const heading = (headingDegrees * Math.PI) / 180;
+    const step = {
+      eastMeters: stepMeters * Math.sin(heading),
+      northMeters: stepMeters * Math.cos(heading),
+    };
+    for (let count = 0; count < fixCount; count++) {
+      position = moveBy(position, step);
+      t += (seconds * 1000) / fixCount;
+      if (hasSignal) fixes.push(fixHere(metersPerSecond));
+    }
+  }
+  return fixes;
+}
+
+/** A clean route with a point about every second. */
+export function routeAlong(legs: Leg[], options: FixOptions = {}): RoutePoint[] {
+  return fixesAlong(legs, { ...options, reportedSpeed: 'none' });
+}
+
+/** A straight route at an even pace that matches a run's start, distance and active time. */
+export function routeFor(run: {
+  startedAt: string;
+  meters: number;
+  activeSeconds: number;
+}): RoutePoint[] {
+  const leg = moving(run.meters, run.meters / run.activeSeconds);
+  return routeAlong([leg], { startedAt: Date.parse(run.startedAt) });
+}
+
+/** Numbers between 0 and 1, both excluded, from the Park–Miller generator. */
+export function seededRandom(seed: number): () => number {
+  const modulus = 2 ** 31 - 1;
+  let state = ((Math.abs(seed) * 1_000_003) % (modulus - 1)) + 1;
+  return () => {
+    state = (state * 48_271) % modulus;
+    return state / modulus;
+  };
+}
+
+/** Normally distributed numbers with a standard deviation of 1, by the Box–Muller transform. */
+function seededNoise(seed: number): () => number {
+  const random = seededRandom(seed);
+  return () => Math.sqrt(-2 * Math.log(random())) * Math.cos(2 * Math.PI * random());
+}
