@@ -12,7 +12,7 @@ export type Milestones = {
   runCount: number;
   totalMeters: number;
   daysInARow: number;
-  daysWithoutARun: number;
+  daysSinceLastRun: number;
   completesWeekend: boolean;
   monthMeters: number;
   monthCount: number;
@@ -66,7 +66,7 @@ export const BADGES = {
   'welcome-back': badge(
     'Welcome back',
     'Run again after 30 days away',
-    (at) => at.daysWithoutARun >= 30,
+    (at) => at.daysSinceLastRun >= 30,
   ),
   'early-bird': badge(
     'Early bird',
