@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { Space, type TextVariant } from '@/constants/theme';
+
+import { Text } from './text';
+
+const VARIANTS = {
+  regular: { value: 'figure', unit: 'caption' },
+  large: { value: 'figureLarge', unit: 'body' },
+  hero: { value: 'figureHero', unit: 'heading' },
+} satisfies Record<string, { value: TextVariant; unit: TextVariant }>;
+
+type FigureProps = {
+  label: string;
+  value: string;
+  unit?: string;
+  size?: keyof typeof VARIANTS;
+  centered?: boolean;
+  style?: StyleProp<ViewStyle>;
+};
+
+/** A number over its label. A screen reader says it as one phrase: "Distance 5.20 km". */
+export function Figure({
+  label,
+  value,
+  unit,
+  size = 'regular',
+  centered,
+  style,
+}: FigureProps): ReactElement {
+  const variants = VARIANTS[size];
+  return (
+    <View
+      accessible
+      aria-label={`${label} ${value} ${unit ?? ''}`.trim()}
+      style={[centered && styles.centered, style]}
+    >
+      <View style={styles.amount}>
+        <Text variant={variants.value} numberOfLines={1} adjustsFontSizeToFit style={styles.value}>
+          {value}
+        </Text>
+        {unit !== undefined && (
+          <Text variant={variants.unit} color="textMuted">
+            {unit}
+          </Text>
+        )}
+      </View>
+      <Text variant="caption" color="textMuted">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  centered: { alignItems: 'center' },
+  amount: { maxWidth: '100%', flexDirection: 'row', alignItems: 'baseline', gap: Space.xs },
+  value: { flexShrink: 1 },
+});

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
+
+import { Typography, type ColorName, type TextVariant } from '@/constants/theme';
+import { useTheme } from '@/hooks/use-theme';
+
+type TextProps = NativeTextProps & {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: TextStyle['textAlign'];
+};
+
+// As in the system's own apps, type that is already large grows less than body text does.
+const LARGE_FONT_SIZE = 24;
+const LARGE_TYPE_MAX_SCALE = 1.4;
+const MAX_SCALE = 2;
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  align,
+  style,
+  ...props
+}: TextProps): ReactElement {
+  const { colors } = useTheme();
+  const type = Typography[variant];
+  return (
+    <NativeText
+      maxFontSizeMultiplier={type.fontSize >= LARGE_FONT_SIZE ? LARGE_TYPE_MAX_SCALE : MAX_SCALE}
+      style={[type, { color: colors[color], textAlign: align }, style]}
+      {...props}
+    />
+  );
+}
