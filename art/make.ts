@@ -1,11 +1,23 @@
 import { parseArgs } from 'node:util';
 
+import { appIcons } from './app-icons';
 import { isCurrent, writeArtFile } from './art-file';
+import { petLayers } from './pet/layers';
+import { phoneFiles } from './phone-files';
+import { poster } from './poster';
+import { watchFiles } from './watch-files';
 import { worldImages } from './world';
 
 const { values } = parseArgs({ options: { check: { type: 'boolean' } } });
 
-const files = [...worldImages()];
+const layers = petLayers();
+const files = [
+  ...phoneFiles(layers),
+  ...watchFiles(layers),
+  ...appIcons(),
+  poster(),
+  ...worldImages(),
+];
 const staleFiles = files.filter((file) => !isCurrent(file));
 
 if (!values.check) {

@@ -91,6 +91,16 @@ export function center(picture: Picture, background: Picture): Picture {
   return compose(width, height, [at(background, 0, 0), at(picture, x, y)]);
 }
 
+/** Cuts away the clear margin. */
+export function trim(picture: Picture): Picture {
+  const drawn = picture.pixels.flatMap((pixel, index) => (pixel ? [index] : []));
+  const xs = drawn.map((index) => index % picture.width);
+  const ys = drawn.map((index) => Math.floor(index / picture.width));
+  const left = Math.min(...xs);
+  const top = Math.min(...ys);
+  return compose(Math.max(...xs) - left + 1, Math.max(...ys) - top + 1, [at(picture, -left, -top)]);
+}
+
 export function enlarge(picture: Picture, factor: number): Picture {
   return plot(picture.width * factor, picture.height * factor, (x, y) =>
     pixelAt(picture, Math.floor(x / factor), Math.floor(y / factor)),

@@ -3,13 +3,18 @@ import { PNG } from 'pngjs';
 import type { Picture } from './picture';
 
 const BYTES_PER_PIXEL = 4;
+const RGB = 2;
+const RGBA = 6;
 const COLOR = /^#([0-9a-f]{6}|[0-9a-f]{8})$/i;
 
 export function encodePng(picture: Picture): Buffer {
   const png = new PNG({ width: picture.width, height: picture.height });
   png.data = rgbaOf(picture);
-  // pngjs's default filters and run-length strategy suit photos, and triple the size of pixel art.
-  return PNG.sync.write(png, { filterType: 0, deflateStrategy: 0 });
+  // The App Store refuses an icon with an alpha channel, even an opaque one.
+  const isOpaque = picture.pixels.every((color) => color?.length === '#rrggbb'.length);
+  const colorType = isOpaque ? RGB : RGBA;
+  // pngjs's default filters and run-length strategy miss the repeats between frames.
+  return PNG.sync.write(png, { colorType, filterType: 0, deflateStrategy: 0 });
 }
 
 /** Compares pixels, because the compressed bytes differ between versions of zlib. */

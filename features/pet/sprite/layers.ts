@@ -1,0 +1,10 @@
+import type { Coat, Form, ItemCodeOf, PetLook } from '@kilopaw/rules';
+
+export type LayerName = `${`pet-${Coat}` | ItemCodeOf<'satchel' | 'flower'>}-${Form}`;
+
+/** The images that make up a look, from back to front. They all have one size and origin. */
+export function layersOf({ form, coat, satchel, flower }: PetLook): LayerName[] {
+  return [`pet-${coat}` as const, satchel, flower]
+    .filter((subject) => subject !== undefined)
+    .map((subject) => `${subject}-${form}` as const);
+}
