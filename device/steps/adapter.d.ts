@@ -1,0 +1,3 @@
+import type { Steps } from './types';
+
+export function createSteps(): Steps;

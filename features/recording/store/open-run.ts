@@ -1,0 +1,99 @@
+import type { Fix } from '@kilopaw/rules';
+
+import type { Device } from '@/device/types';
+
+import type { CommandOptions } from './recorder-types';
+import type { BufferedRun } from './run-buffer';
+import { createRunClock } from './run-clock';
+import { insertEntry, type RunEntry, type RunHeader } from './run-log';
+import { replayRun, type RunProgress } from './run-progress';
+
+const HEARTBEAT_MS = 60_000;
+
+export type Control = 'pause' | 'resume' | 'stop';
+
+/**
+ * One run while it is recorded. A change shows in `progress` at once; its promise resolves when
+ * storage has taken or refused it.
+ */
+export type OpenRun = {
+  header: RunHeader;
+  progress(): RunProgress;
+  now(): number;
+  /** The last moment at which the recorder is known to have been alive. */
+  aliveAt(): number;
+  addFixes(fixes: Fix[]): Promise<void>;
+  addSteps(count: number, t?: number): Promise<void>;
+  /** All steps from the start up to `t`, as far as the pedometer knows. */
+  lookUpSteps(t: number): Promise<number>;
+  /** When a control given at `at` takes effect. */
+  timeOf(control: Control, at?: number): number;
+  addControl(control: Control, options: Required<CommandOptions>): Promise<void>;
+  heartbeat(): Promise<void>;
+  erase(): Promise<void>;
+};
+
+export function openRun(
+  device: Pick<Device, 'clock' | 'steps'>,
+  { header, entries: storedEntries, buffer }: BufferedRun,
+  onWrite: (isStored: boolean) => void,
+): OpenRun {
+  const entries: RunEntry[] = [];
+  for (const entry of storedEntries) insertEntry(entries, entry);
+  const clock = createRunClock(device.clock, { header, entries });
+  let progress = replayRun({ header, entries });
+  let loggedAheadMs = clock.aheadMs();
+
+  function aliveAt(): number {
+    return Math.max(entries.at(-1)?.t ?? 0, progress.status.sensedAt, progress.status.switchedAt);
+  }
+
+  function add(newEntries: RunEntry[]): Promise<void> {
+    const hasClockMoved = clock.aheadMs() !== loggedAheadMs;
+    const added = hasClockMoved ? [...newEntries, clockEntry()] : newEntries;
+    for (const entry of added) {
+      const isLate = insertEntry(entries, entry);
+      if (isLate) progress = replayRun({ header, entries });
+      else progress.apply(entry);
+    }
+    return buffer.append(added).then(
+      () => onWrite(true),
+      () => onWrite(false),
+    );
+  }
+
+  function clockEntry(): RunEntry {
+    const t = clock.now();
+    loggedAheadMs = clock.aheadMs();
+    return { type: 'clock', t, aheadMs: loggedAheadMs };
+  }
+
+  return {
+    header,
+    progress: () => progress,
+    now: clock.now,
+    aliveAt,
+    addFixes(fixes) {
+      const placed = fixes.map((fix): RunEntry => ({ type: 'fix', ...fix, t: clock.place(fix.t) }));
+      return add(placed.sort((a, b) => a.t - b.t));
+    },
+    addSteps: (count, t = clock.now()) => add([{ type: 'steps', t, count }]),
+    lookUpSteps(t) {
+      // A pedometer that refuses, its permission gone, must not keep a run from being stopped.
+      return device.steps
+        .countBetween(header.startedAt, t - clock.aheadMs())
+        .catch(() => progress.status.stepCount);
+    },
+    timeOf(control, at) {
+      // A late stop cuts off whatever followed it, but pauses and resumes have to alternate.
+      const earliest = control === 'stop' ? header.startedAt : progress.status.switchedAt;
+      return Math.max(earliest, at === undefined ? clock.now() : clock.place(at));
+    },
+    addControl: (type, { at, by }) => add([{ type, t: at, by }]),
+    async heartbeat() {
+      if (entries.length === 0 || clock.now() - aliveAt() >= HEARTBEAT_MS)
+        await add([clockEntry()]);
+    },
+    erase: buffer.erase,
+  };
+}

@@ -1,0 +1,177 @@
+import type { RunMode } from '@kilopaw/rules';
+import { Mutex } from 'async-mutex';
+import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
+
+import type { Device } from '@/device/types';
+import type { AccountService } from '@/features/account/store/account';
+import type { AccountView } from '@/features/account/store/account-view';
+import type { Sync } from '@/features/sync/store/sync';
+
+import type { OpenRun } from './open-run';
+import type {
+  CommandOptions,
+  LiveRun,
+  Recorder,
+  RecorderState,
+  RunCommand,
+  RunIdentity,
+} from './recorder-types';
+import { createRecordingPreferences } from './recording-preferences';
+import { createRunKeeper, type RunPlan } from './run-keeper';
+import { identityOf } from './run-log';
+import { sensorFor, stopSensors, tryToStartSensor } from './run-sensors';
+import { createRunSession, type RunSession } from './run-session';
+
+export type { Recorder } from './recorder-types';
+
+type RecorderParts = { device: Device; sync: Sync; account: AccountService };
+
+/** Takes a run from Go to Done. It needs no screen, so it also works in a headless start. */
+export function createRecorder({ device, sync, account }: RecorderParts): Recorder {
+  const store = createStore<RecorderState>(() => ({
+    isLoading: true,
+    live: null,
+    finished: null,
+    isStorageFailing: false,
+  }));
+  const preferences = createRecordingPreferences(device.storage);
+  const keeper = createRunKeeper(device, sync, noteWrite);
+  const commands = new Mutex();
+  const commandListeners: ((command: RunCommand) => void)[] = [];
+  let session: RunSession | undefined;
+  let finishedRun: OpenRun | undefined;
+
+  function noteWrite(isStored: boolean): void {
+    const isStorageFailing = !isStored;
+    if (store.getState().isStorageFailing !== isStorageFailing)
+      store.setState({ isStorageFailing });
+  }
+
+  function onChange(live: LiveRun): void {
+    if (!shallow(store.getState().live, live)) store.setState({ live });
+  }
+
+  function onCommand(command: RunCommand): void {
+    for (const listener of commandListeners) listener(command);
+  }
+
+  function goLive(run: OpenRun, view: AccountView): Promise<void> {
+    session = createRunSession(run, { device, preferences, view, onChange, onCommand });
+    return session.tick();
+  }
+
+  async function reopen(): Promise<void> {
+    await account.ready;
+    if (session || finishedRun) return;
+
+    const { view } = account.store.getState();
+    const run = view && (await keeper.reopen(view));
+    if (run) await goLive(run, view);
+    store.setState({ isLoading: false });
+    await (run ? restartSensor() : stopSensors(device));
+  }
+
+  async function restartSensor(): Promise<void> {
+    await session?.restartSensor();
+  }
+
+  async function begin(plan: RunPlan, view: AccountView): Promise<void> {
+    const run = keeper.create(plan, view);
+    const stored = goLive(run, view);
+    onCommand({
+      type: 'start',
+      run: identityOf(run.header),
+      at: plan.startedAt,
+      by: plan.startedBy,
+    });
+    await stored;
+  }
+
+  async function start(mode: RunMode): Promise<void> {
+    const { view } = account.store.getState();
+    if (session || !view) return;
+    await keep();
+
+    const run = { runId: device.system.newId(), mode, startedAt: Math.round(device.clock.now()) };
+    await sensorFor(device, mode).start(run.startedAt);
+    await begin({ ...run, startedBy: 'runner', usesSensors: true }, view);
+  }
+
+  async function follow(run: RunIdentity): Promise<void> {
+    const { view } = account.store.getState();
+    if (session || !view) return;
+    await keep();
+
+    const usesSensors = device.lifecycle.isForeground() && (await tryToStartSensor(device, run));
+    await begin({ ...run, startedBy: 'watch', usesSensors }, view);
+  }
+
+  async function stop(options?: CommandOptions): Promise<void> {
+    if (!session) return;
+    const { run, control } = session;
+    const { runId, formAtStart, usesSensors } = run.header;
+    const hadWatch = store.getState().live?.watch !== 'none';
+    session = undefined;
+
+    await control('stop', options);
+    await stopSensors(device);
+    sync.hold(runId);
+    await keeper.handOver(run);
+    finishedRun = run;
+    store.setState({ live: null, finished: { ...identityOf(run.header), formAtStart, hadWatch } });
+
+    const wasNeverOnScreen = !usesSensors && !device.lifecycle.isForeground();
+    if (wasNeverOnScreen) await keep();
+  }
+
+  async function keep(): Promise<void> {
+    if (!finishedRun) return;
+    if (store.getState().isStorageFailing) await keeper.handOver(finishedRun);
+    leaveSummary(finishedRun);
+  }
+
+  async function discard(): Promise<void> {
+    if (!finishedRun) return;
+    const run = finishedRun;
+    await sync.deleteRun(run.header.runId);
+    leaveSummary(run);
+    onCommand({ type: 'discard', run: identityOf(run.header), at: run.now(), by: 'runner' });
+  }
+
+  function leaveSummary(run: OpenRun): void {
+    finishedRun = undefined;
+    store.setState({ finished: null });
+    sync.release(run.header.runId);
+  }
+
+  /** Sensors can report before the run that they belong to has been reopened or begun. */
+  async function withSession(receive: (current: RunSession) => Promise<void>): Promise<void> {
+    if (!session) await commands.waitForUnlock();
+    if (session) await receive(session);
+  }
+
+  device.location.onFixes((fixes) => withSession((current) => current.receiveFixes(fixes)));
+  device.steps.onCount((count) => void withSession((current) => current.receiveSteps(count)));
+  device.lifecycle.onChange(() => void commands.runExclusive(restartSensor));
+  account.store.subscribe(({ view }, previous) => {
+    if (view?.user.id !== previous.view?.user.id) void commands.runExclusive(reopen);
+  });
+
+  return {
+    store,
+    preferences,
+    ready: commands.runExclusive(reopen),
+    start: (mode) => commands.runExclusive(() => start(mode)),
+    follow: (run) => commands.runExclusive(() => follow(run)),
+    pause: (options) => commands.runExclusive(() => session?.control('pause', options)),
+    resume: (options) => commands.runExclusive(() => session?.control('resume', options)),
+    stop: (options) => commands.runExclusive(() => stop(options)),
+    keep: () => commands.runExclusive(keep),
+    discard: () => commands.runExclusive(discard),
+    restartSensor: () => commands.runExclusive(restartSensor),
+    tick: () => void session?.tick(),
+    showWatchFigures: (figures) => session?.receiveWatchFigures(figures),
+    onCommand: (listener) => void commandListeners.push(listener),
+  };
+}

@@ -1,0 +1,48 @@
+import { metersForSteps, paceOf } from '@kilopaw/rules';
+
+// Pedometers report in bursts up to ten seconds apart.
+const PACE_WINDOW_MS = 20_000;
+const STANDING_AFTER_MS = 12_000;
+
+export type StepTally = {
+  /** Steps that come during a pause are left out. */
+  add(t: number, newSteps: number): void;
+  pause(): void;
+  resume(t: number): void;
+  steps(): number;
+  meters(): number;
+  /** Seconds per kilometre just now, or null when standing or paused. */
+  currentPace(now: number): number | null;
+};
+
+export function createStepTally(startedAt: number, strideMeters: number): StepTally {
+  let steps = 0;
+  let isPaused = false;
+  let recent = [{ t: startedAt, steps }];
+
+  return {
+    add(t, newSteps) {
+      if (isPaused) return;
+      steps += newSteps;
+      recent = [...recent.filter((moment) => moment.t >= t - PACE_WINDOW_MS), { t, steps }];
+    },
+    pause() {
+      isPaused = true;
+    },
+    resume(t) {
+      isPaused = false;
+      recent = [{ t, steps }];
+    },
+    steps: () => steps,
+    meters: () => metersForSteps(steps, strideMeters),
+    currentPace(now) {
+      const first = recent[0];
+      const last = recent.at(-1);
+      if (isPaused || !first || !last || now - last.t > STANDING_AFTER_MS) return null;
+      return paceOf({
+        meters: (last.steps - first.steps) * strideMeters,
+        activeSeconds: (last.t - first.t) / 1000,
+      });
+    },
+  };
+}
