@@ -1,0 +1,3 @@
+export * from './accounts';
+export * from './runs';
+export * from './sign-in';

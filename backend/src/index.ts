@@ -1,0 +1,2 @@
+export { readSettings, type Settings } from './config/settings';
+export { openServer, type ServerOptions } from './open-server';

@@ -1,0 +1,80 @@
+import cors from '@fastify/cors';
+import { openServer, readSettings, type ServerOptions, type Settings } from '@kilopaw/backend';
+import type { FastifyInstance } from 'fastify';
+import getPort from 'get-port';
+import { allowInsecureRequests } from 'openid-client';
+
+import { startLocalIssuer } from './issuer/local-issuer';
+import { localEnvironment } from './local-environment';
+
+const LOOPBACK = '127.0.0.1';
+
+export type LocalBackendOptions = Omit<ServerOptions, 'prepare'> & {
+  databaseUrl: string;
+  /** A free one if left out. */
+  port?: number;
+  /** This computer's address on the local network, for a phone. Otherwise only loopback is served. */
+  networkAddress?: string;
+  /** Where the app is served in a browser, such as `http://localhost:8081`. */
+  appOrigins?: string[];
+  settings?: Partial<Settings>;
+};
+
+export type LocalBackend = { url: string; settings: Settings; close(): Promise<void> };
+
+/** The real backend, handed the local issuer and what a browser needs. */
+export async function startLocalBackend(options: LocalBackendOptions): Promise<LocalBackend> {
+  const { databaseUrl, networkAddress, appOrigins = [] } = options;
+  const listenHost = networkAddress ? '0.0.0.0' : LOOPBACK;
+  const host = networkAddress ?? LOOPBACK;
+  const port = options.port ?? (await getPort({ host: listenHost }));
+  const url = `http://${host}:${port}`;
+
+  const issuer = await startLocalIssuer(listenHost, `${url}/auth/callback`);
+  const usual = readSettings(localEnvironment(databaseUrl));
+  // The plain-HTTP addresses go in after the settings are checked, which would refuse them.
+  const settings: Settings = {
+    ...usual,
+    HOST: listenHost,
+    PORT: port,
+    PUBLIC_URL: url,
+    OIDC_ISSUER: `http://${host}:${issuer.port}/.well-known/openid-configuration`,
+    APP_REDIRECT_URIS: [
+      ...usual.APP_REDIRECT_URIS,
+      ...appOrigins.map((origin) => `${origin}/signed-in.html`),
+    ],
+    ...options.settings,
+  };
+
+  try {
+    const app = await listen(settings, options);
+    return { url, settings, close: () => app.close().finally(issuer.close) };
+  } catch (error) {
+    issuer.close();
+    throw error;
+  }
+}
+
+async function listen(settings: Settings, options: LocalBackendOptions): Promise<FastifyInstance> {
+  const { now, logStream, issuerExtensions = [], appOrigins = [] } = options;
+  const app = await openServer(settings, {
+    now,
+    logStream,
+    issuerExtensions: [allowInsecureRequests, ...issuerExtensions],
+    async prepare(server) {
+      await server.register(cors, {
+        origin: appOrigins,
+        methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+        exposedHeaders: ['etag', 'retry-after'],
+        maxAge: 600,
+      });
+    },
+  });
+  try {
+    await app.listen({ host: settings.HOST, port: settings.PORT });
+    return app;
+  } catch (error) {
+    await app.close();
+    throw error;
+  }
+}

@@ -1,0 +1,2 @@
+export const NEW_RUNNER = 'new';
+export const SEASONED_RUNNER = 'seasoned';

@@ -1,0 +1,75 @@
+import { createHash, randomBytes } from 'node:crypto';
+
+import { createApi, type Session, type UserApi } from '@kilopaw/api-client';
+
+export const APP_REDIRECT_URI = 'kilopaw://signed-in';
+
+export type Grant = { code: string; codeVerifier: string };
+
+/** `session` holds the tokens as first issued. `api` refreshes its own copy when it has to. */
+export type SignedInRunner = { session: Session; api: UserApi };
+
+/** Signs in as a phone would, with the browser's part done by `fetch`. */
+export async function signInByName(apiUrl: string, name: string): Promise<SignedInRunner> {
+  let stored: Session | null = null;
+  const api = createApi({
+    baseUrl: apiUrl,
+    fetch,
+    tokens: {
+      read: async () => stored,
+      async write(session) {
+        stored = session;
+      },
+    },
+    onSessionExpired() {
+      stored = null;
+    },
+  });
+  const session = await api.createSession(await obtainGrant(apiUrl, name));
+  stored = session;
+  return { session, api: api.asUser(session.userId) };
+}
+
+/** The one-time code and its verifier, which `POST /auth/session` trades for tokens. */
+export async function obtainGrant(apiUrl: string, name: string): Promise<Grant> {
+  const codeVerifier = randomBytes(32).toString('base64url');
+  const callbackUrl = await logInAtIssuer(authorizeUrlFor(apiUrl, codeVerifier), name);
+  const appUrl = (await follow(callbackUrl)).location;
+
+  const code = appUrl.searchParams.get('code');
+  if (!code) throw new Error(appUrl.searchParams.get('error_description') ?? 'No code came back.');
+  return { code, codeVerifier };
+}
+
+export function authorizeUrlFor(apiUrl: string, codeVerifier: string): URL {
+  const query = new URLSearchParams({
+    redirect_uri: APP_REDIRECT_URI,
+    state: randomBytes(8).toString('hex'),
+    code_challenge: createHash('sha256').update(codeVerifier).digest('base64url'),
+    code_challenge_method: 'S256',
+  });
+  return new URL(`${apiUrl}/auth/authorize?${query}`);
+}
+
+/** Resolves to the address of the backend's callback, with the issuer's answer in its query. */
+export async function logInAtIssuer(authorizeUrl: URL, name: string): Promise<URL> {
+  const toIssuer = await follow(authorizeUrl);
+  const toLoginPage = await follow(toIssuer.location);
+  const headers = { cookie: toLoginPage.cookie };
+  const body = new URLSearchParams({ name }).toString();
+  const loggedIn = await follow(toLoginPage.location, { method: 'POST', headers, body });
+  return (await follow(loggedIn.location, { headers })).location;
+}
+
+export async function follow(
+  url: URL,
+  init?: RequestInit,
+): Promise<{ location: URL; cookie: string }> {
+  const response = await fetch(url, { ...init, redirect: 'manual' });
+  const body = await response.text();
+  const location = response.headers.get('location');
+  if (!location) throw new Error(`${url.pathname} answered ${response.status}: ${body}`);
+
+  const cookies = response.headers.getSetCookie().map((cookie) => cookie.split(';')[0]);
+  return { location: new URL(location, url), cookie: cookies.join('; ') };
+}

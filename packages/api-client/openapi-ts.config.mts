@@ -1,0 +1,15 @@
+import { defineConfig } from '@hey-api/openapi-ts';
+
+export default defineConfig({
+  input: './openapi.json',
+  output: { path: 'src/generated', entryFile: false },
+  parser: {
+    filters: { orphans: false, operations: { exclude: ['GET /auth/authorize', 'GET /health'] } },
+  },
+  plugins: [
+    '@hey-api/client-fetch',
+    '@hey-api/typescript',
+    { name: 'zod', requests: false },
+    { name: '@hey-api/sdk', client: false, validator: { response: 'zod' } },
+  ],
+});
