@@ -1,19 +1,26 @@
 import { BADGE_CODES, BELTS } from '@kilopaw/rules';
 
 import { BELT_SIZE, GEM_SIZE, MEDAL_SIZE } from '@/components/pixel/art-sizes';
+import { DAYLIGHTS } from '@/features/pet/scene/daylight';
 
 import type { ArtImage } from '../art-file';
 import { center, enlarge, fill, type Picture } from '../picture';
 import { drawBelt } from './belts';
 import { drawGem } from './gem';
+import { drawLandscape } from './landscape/landscape';
 import { drawLockedMedal, drawMedal } from './medals/medals';
 import { drawMedalSparkles } from './medals/sparkles';
+import { drawParticleSheets } from './particles';
+import { drawRoom } from './room/room';
 
 // `PixelImage` stays crisp as long as it shrinks an image, so icons are stored this much larger.
 const ICON_ENLARGEMENT = 8;
 
 export function worldImages(): ArtImage[] {
   return [
+    ...DAYLIGHTS.map((daylight) => image(`landscape-${daylight}`, drawLandscape(daylight))),
+    image('room', drawRoom()),
+    ...Object.entries(drawParticleSheets()).map(([code, picture]) => image(code, picture)),
     icon('gem', drawGem(), GEM_SIZE),
     icon('medal-sparkles', drawMedalSparkles(), MEDAL_SIZE),
     ...BELTS.map(({ code }) => icon(`belts/${code}`, drawBelt(code), BELT_SIZE)),

@@ -66,7 +66,7 @@ export function drawPlate(plate: Plate): Picture {
 
 export function drawRibbon(enamel: Plate['enamel']): Picture {
   const { light, base, shade } = ENAMELS[enamel];
-  const palette: Palette = { a: light, b: base, c: shade, w: ENAMELS.cream.light };
+  const palette: Palette = { a: light, b: base, c: shade, w: ENAMELS.cream.light, o: OUTLINE };
   return outline(draw(RIBBON, palette), OUTLINE);
 }
 
