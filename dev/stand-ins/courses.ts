@@ -25,10 +25,10 @@ const RIVER_SKETCH: Corner[] = [
 ];
 
 export const COURSES = {
-  park: courseFrom('Park loop', 5205, PARK_SKETCH),
-  pond: courseFrom('Round the pond', 1005, POND_SKETCH),
-  lake: courseFrom('Round the lake', 3005, POND_SKETCH),
-  river: courseFrom('Both river banks', 21_105, RIVER_SKETCH),
+  park: courseFrom('Park', 5205, PARK_SKETCH),
+  pond: courseFrom('Pond', 1005, POND_SKETCH),
+  lake: courseFrom('Lake', 3005, POND_SKETCH),
+  river: courseFrom('River', 21_105, RIVER_SKETCH),
 };
 
 export type CourseCode = keyof typeof COURSES;

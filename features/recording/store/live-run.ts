@@ -5,7 +5,7 @@ import type { LiveRun, SensorState, WatchFigures } from './recorder-types';
 import { identityOf } from './run-log';
 
 const WEAK_ACCURACY_METERS = 30;
-const SILENT_AFTER_MS = 15_000;
+export const SILENT_AFTER_MS = 15_000;
 
 /** What Live run shows beyond the phone's own recording. None of it is stored. */
 export type Surroundings = {

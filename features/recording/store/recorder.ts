@@ -114,9 +114,9 @@ export function createRecorder({ device, sync, account }: RecorderParts): Record
     const hadWatch = store.getState().live?.watch !== 'none';
     session = undefined;
 
+    sync.hold(runId);
     await control('stop', options);
     await stopSensors(device);
-    sync.hold(runId);
     await keeper.handOver(run);
     finishedRun = run;
     store.setState({ live: null, finished: { ...identityOf(run.header), formAtStart, hadWatch } });

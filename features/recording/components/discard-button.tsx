@@ -1,0 +1,38 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+
+import { useRecorder } from '../hooks/use-recorder';
+
+const WARNING = 'It is deleted for good, with the distance, gems and badges that it earned.';
+const WATCH_WARNING = 'Your watch’s recording of it is discarded too.';
+const FAILURE = 'This phone could not store that. Free some space and try again.';
+
+export function DiscardButton({ hadWatch }: { hadWatch: boolean }): ReactElement {
+  const recorder = useRecorder();
+  const [isAsking, setIsAsking] = useState(false);
+  const discard = useMutation({
+    mutationFn: recorder.discard,
+    onSuccess: () => setIsAsking(false),
+  });
+
+  return (
+    <>
+      <Button variant="secondary" label="Discard" onPress={() => setIsAsking(true)} />
+      <ConfirmSheet
+        destructive
+        visible={isAsking}
+        title="Discard this run?"
+        message={hadWatch ? `${WARNING} ${WATCH_WARNING}` : WARNING}
+        confirmLabel="Discard run"
+        cancelLabel="Keep it"
+        loading={discard.isPending}
+        error={discard.isError ? FAILURE : undefined}
+        onConfirm={() => discard.mutate()}
+        onClose={() => setIsAsking(false)}
+      />
+    </>
+  );
+}
