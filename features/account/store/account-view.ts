@@ -1,0 +1,64 @@
+import {
+  mergeRecording,
+  settleAccount,
+  type Account,
+  type AccountFacts,
+  type Pet,
+  type Run,
+  type RunFacts,
+} from '@kilopaw/rules';
+
+import { deletedRunIdsIn, uploadsIn, type QueuedChange } from '@/features/sync/store/changes';
+
+type RunSync = { syncState: 'pending' | 'synced' | 'failed'; failure?: string };
+
+export type RunView = Run & RunSync;
+
+/** The account as it will be once the queue has reached the server. */
+export type AccountView = Omit<Account, 'runs'> & {
+  runs: RunView[];
+  activePet: Pet | undefined;
+  /** The part of the balance that the server already knows of, and so can be spent. */
+  settledGems: number;
+};
+
+export function viewAccount(account: Account, changes: QueuedChange[]): AccountView {
+  const settled = changes.length === 0 ? account : settleAccount(applyChanges(account, changes));
+  const syncByRunId = syncOfUploads(changes);
+  return {
+    ...settled,
+    runs: settled.runs.map((run) => ({ ...run, syncState: 'synced', ...syncByRunId.get(run.id) })),
+    activePet: settled.pets.find((pet) => pet.id === settled.user.activePetId),
+    settledGems: Math.min(account.user.gems, settled.user.gems),
+  };
+}
+
+function applyChanges(account: Account, changes: QueuedChange[]): AccountFacts {
+  const runs = new Map<string, RunFacts>(account.runs.map((run) => [run.id, run]));
+  const storedExternalIds = new Set(account.runs.flatMap((run) => run.externalId ?? []));
+  const deletedRunIds = [...account.deletedRunIds, ...deletedRunIdsIn(changes)];
+  const user = { ...account.user };
+
+  for (const { runId, recording } of uploadsIn(changes)) {
+    const isStoredImport = recording.externalId && storedExternalIds.has(recording.externalId);
+    if (!isStoredImport) runs.set(runId, mergeRecording(runs.get(runId), runId, recording));
+  }
+  for (const change of changes) {
+    if (change.kind === 'settings') Object.assign(user, change.edit);
+    if (change.kind !== 'edit') continue;
+    const run = runs.get(change.runId);
+    if (run) runs.set(run.id, { ...run, ...change.edit });
+  }
+  deletedRunIds.forEach((runId) => runs.delete(runId));
+
+  return { ...account, user, runs: [...runs.values()], deletedRunIds };
+}
+
+function syncOfUploads(changes: QueuedChange[]): Map<string, RunSync> {
+  const syncByRunId = new Map<string, RunSync>();
+  for (const { runId, failure } of uploadsIn(changes)) {
+    if (failure) syncByRunId.set(runId, { syncState: 'failed', failure });
+    else if (!syncByRunId.has(runId)) syncByRunId.set(runId, { syncState: 'pending' });
+  }
+  return syncByRunId;
+}

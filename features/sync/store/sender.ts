@@ -1,0 +1,105 @@
+import { ApiError, type UserApi } from '@kilopaw/api-client';
+
+import { deletedRunIdsIn, type QueuedChange, type QueuedUpload } from './changes';
+import type { Queue } from './queue';
+
+const ALREADY_STORED = 409;
+const DELETED = 410;
+const WORTH_REPEATING = [401, 408, 429];
+
+export type Sender = {
+  /** Changes that the server has taken. They stay queued until a fetched account shows them. */
+  deliveredIds: Set<string>;
+  /** Sends what is waiting, oldest first. Throws if any of it should be tried again later. */
+  sendWaiting(): Promise<void>;
+};
+
+type SenderOptions = {
+  api: UserApi;
+  queue: Queue;
+  isHeld(runId: string): boolean;
+  /** The server refused an edit, which is then dropped. */
+  onEditRefused(message: string): void;
+};
+
+export function createSender({ api, queue, isHeld, onEditRefused }: SenderOptions): Sender {
+  const deliveredIds = new Set<string>();
+
+  async function sendWaiting(): Promise<void> {
+    const { changes } = queue.store.getState();
+    const deletedRunIds = new Set(deletedRunIdsIn(changes));
+    const stalledSubjects = new Set<string>();
+    const errors: unknown[] = [];
+
+    for (const change of changes.filter(({ id }) => !deliveredIds.has(id))) {
+      const subject = change.kind === 'settings' ? 'settings' : change.runId;
+      try {
+        if (change.kind !== 'delete' && deletedRunIds.has(subject)) deliveredIds.add(change.id);
+        else if (canGoNow(change, stalledSubjects.has(subject))) await deliver(change);
+      } catch (error) {
+        if (affectsEveryRequest(error)) throw error;
+        errors.push(error);
+      }
+      if (!deliveredIds.has(change.id)) stalledSubjects.add(subject);
+    }
+    if (errors.length > 0) throw errors[0];
+  }
+
+  function canGoNow(change: QueuedChange, isBehindAnother: boolean): boolean {
+    if (change.kind === 'upload') return !change.failure && !isHeld(change.runId);
+    if (change.kind === 'delete') return true;
+    // An edit needs its run on the server, and must not overtake an earlier edit.
+    return !isBehindAnother;
+  }
+
+  async function deliver(change: QueuedChange): Promise<void> {
+    const refusal = await refusalOf(change);
+    if (refusal && change.kind === 'upload') return queue.setFailure(change.id, refusal.message);
+
+    if (refusal) onEditRefused(refusal.message);
+    deliveredIds.add(change.id);
+  }
+
+  /** Sends the change. Resolves to the server's final "no", or to null if nothing is left to do. */
+  async function refusalOf(change: QueuedChange): Promise<ApiError | null> {
+    try {
+      await request(change);
+      return null;
+    } catch (error) {
+      if (!isFinalReply(error)) throw error;
+      return error.status === ALREADY_STORED || error.status === DELETED ? null : error;
+    }
+  }
+
+  function request(change: QueuedChange): Promise<unknown> {
+    switch (change.kind) {
+      case 'upload':
+        return upload(change);
+      case 'edit':
+        return api.editRun(change.runId, change.edit);
+      case 'delete':
+        return api.deleteRun(change.runId);
+      case 'settings':
+        return api.updateMe(change.edit);
+    }
+  }
+
+  async function upload(change: QueuedUpload): Promise<void> {
+    const { hasRoute, bestSeconds, ...recording } = change.recording;
+    const route = hasRoute ? await queue.readRoute(change.id) : undefined;
+    await api.putRun(change.runId, { ...recording, route });
+  }
+
+  return { deliveredIds, sendWaiting };
+}
+
+function isFinalReply(error: unknown): error is ApiError {
+  if (!(error instanceof ApiError)) return false;
+  return error.status >= 400 && error.status < 500 && !WORTH_REPEATING.includes(error.status);
+}
+
+/** A time-out or a 500 can be one run's own trouble, so the runs behind it still get their turn. */
+export function affectsEveryRequest(error: unknown): boolean {
+  if (!(error instanceof ApiError)) return false;
+  return error.code === 'offline' || error.status === 401 || error.status === 429;
+}
