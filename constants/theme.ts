@@ -107,8 +107,10 @@ export const Size = {
   hairline: StyleSheet.hairlineWidth,
   target: 44,
   button: 54,
+  tabBar: 60,
   iconSmall: 15,
   icon: 20,
+  iconLarge: 22,
   iconStroke: 1.8,
   maxContentWidth: 600,
 };

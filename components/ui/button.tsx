@@ -48,7 +48,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const look = LOOKS[variant];
-  const iconColor = disabled ? 'faint' : look.text;
+  const iconColor = disabled ? 'textMuted' : look.text;
 
   function press(): void {
     if (!loading) onPress();

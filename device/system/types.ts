@@ -7,4 +7,8 @@ export type System = {
   openSettings(): Promise<void>;
   /** The distance unit of the phone's region. */
   regionUnits(): Units;
+  /** Calls back with the link that opened the app, and with each later one. */
+  onLink(listener: (url: string) => void): () => void;
+  /** The splash screen stays up until this is called. */
+  hideSplash(): void;
 };
