@@ -5,9 +5,27 @@ export default defineConfig({
   resolve: { alias: { '@': import.meta.dirname } },
   test: {
     globals: true,
-    include: ['**/*.test.ts'],
-    exclude: ['**/node_modules/**', 'device/**'],
-    testTimeout: 60_000,
+    silent: 'passed-only',
+    testTimeout: 120_000,
     hookTimeout: 120_000,
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: 'logic',
+          include: ['**/*.test.ts'],
+          exclude: ['**/node_modules/**', 'device/**', 'test/prebuild/**'],
+          setupFiles: ['test/setup/query.ts'],
+        },
+      },
+      {
+        extends: true,
+        test: {
+          name: 'prebuild',
+          include: ['test/prebuild/*.test.ts'],
+          globalSetup: 'test/setup/prebuild.ts',
+        },
+      },
+    ],
   },
 });
