@@ -3,7 +3,7 @@ import { at, grid, type Layer } from '../picture';
 /** One leg's way through a stride, from touching the ground to reaching for it again. */
 export const STRIDE = ['land', 'bear', 'push', 'trail', 'fold', 'tuck', 'swing', 'reach'] as const;
 export const LEG_POSES = ['stand', ...STRIDE] as const;
-export const EAR_POSES = ['up', 'back'] as const;
+export const EAR_POSES = ['up', 'tilted', 'back'] as const;
 export const FACES = ['calm', 'blink', 'eager', 'joy'] as const;
 
 export type LegPose = (typeof LEG_POSES)[number];
@@ -23,6 +23,7 @@ export type Head = {
 export type Body = {
   chest: Layer;
   rump: Layer;
+  ruff?: Layer;
   tails: Record<TailPose, Layer>;
   satchelCenter: Point;
   satchelStrap: Layer;

@@ -6,20 +6,23 @@ import { poseBefore, type Pose } from './motions';
 
 const OUTLINE_LETTER = '#';
 const CREASE_LETTER = '%';
+const RUNNING_STANCE = 3;
 const IN_SHADOW = { '+': 'x', o: 'x', x: 'X', X: 'X', w: 'v', v: 'u' };
 
 /** The pet in one pose, still in letters, so that any coat can paint it. */
 export function petFrame(figure: Figure, pose: Pose): Picture {
-  const backToFront = [farLegs, tail, trunk, headFrame].map((drawPart) => drawPart(figure, pose));
+  const backToFront = [farLegs, tail, trunk, ruff, headFrame].map((drawPart) =>
+    drawPart(figure, pose),
+  );
   return outlined(backToFront.reduce(overlap));
 }
 
-/** The satchel alone, less whatever the head hides, so that it can be drawn over the pet. */
+/** The satchel alone, less what the head and ruff hide, so that it can be drawn over the pet. */
 export function satchelFrame(figure: Figure, pose: Pose, satchel: Picture): Picture {
   const { satchelStrap, satchelCenter } = figure.body;
   const worn = inFrame([satchelStrap, centeredOn(satchelCenter, outline(satchel, OUTLINE_LETTER))]);
   const lifted = inFrame([at(worn, 0, -pose.chestHeight)]);
-  const cover = outlined(headFrame(figure, pose));
+  const cover = outlined(overlap(ruff(figure, pose), headFrame(figure, pose)));
   return plot(FRAME_SIZE, FRAME_SIZE, (x, y) =>
     pixelAt(cover, x, y) ? undefined : pixelAt(lifted, x, y),
   );
@@ -31,25 +34,31 @@ export function flowerFrame(figure: Figure, pose: Pose, flower: Picture): Pictur
 }
 
 export function headFrame({ head: { ears, skull, faces } }: Figure, pose: Pose): Picture {
-  const layers = [...bentSideways(ears[pose.ears], pose.earBend), skull, faces[pose.face]];
+  const layers = [ears[pose.ears], skull, faces[pose.face]];
   return inFrame(layers.map((layer) => moved(layer, 0, pose.headHeight)));
 }
 
+function ruff({ body }: Figure, pose: Pose): Picture {
+  return inFrame(body.ruff ? [moved(body.ruff, 0, pose.chestHeight)] : []);
+}
+
 function trunk({ body, legs }: Figure, pose: Pose): Picture {
+  const fore = moved(legs.fore[pose.fore], 0, legHeight(pose.fore, pose.chestHeight));
+  const hind = moved(legs.hind[pose.hind], pose.gather, legHeight(pose.hind, pose.hipHeight));
   return inFrame([
     moved(body.rump, pose.gather, pose.hipHeight),
     moved(body.chest, 0, pose.chestHeight),
-    moved(legs.fore[pose.fore], 0, legHeight(pose.fore, pose.chestHeight)),
-    moved(legs.hind[pose.hind], pose.gather, legHeight(pose.hind, pose.hipHeight)),
+    at(overlap(inFrame([hind]), inFrame([fore])), 0, 0),
   ]);
 }
 
 function farLegs({ legs }: Figure, pose: Pose): Picture {
   const fore = pose.isStaggered ? poseBefore(pose.fore) : pose.fore;
   const hind = pose.isStaggered ? poseBefore(pose.hind) : pose.hind;
+  const ahead = pose.isStaggered ? RUNNING_STANCE : legs.stance;
   const pair = inFrame([
-    moved(legs.fore[fore], legs.stance, legHeight(fore, pose.chestHeight)),
-    moved(legs.hind[hind], legs.stance + pose.gather, legHeight(hind, pose.hipHeight)),
+    moved(legs.fore[fore], ahead, legHeight(fore, pose.chestHeight)),
+    moved(legs.hind[hind], ahead + pose.gather, legHeight(hind, pose.hipHeight)),
   ]);
   return paint(pair, IN_SHADOW);
 }

@@ -15,7 +15,6 @@ export type Pose = {
   isStaggered: boolean;
   face: Face;
   ears: EarPose;
-  earBend: number;
   tail: TailPose;
   tailBend: number;
 };
@@ -30,7 +29,6 @@ export const STANDING: Pose = {
   isStaggered: false,
   face: 'calm',
   ears: 'up',
-  earBend: 0,
   tail: 'raised',
   tailBend: 0,
 };
@@ -55,7 +53,7 @@ const IDLE: Partial<Pose>[] = [
   { ...heights(0, -1, -1), tailBend: -2 },
   { ...heights(0, 0, -1), tailBend: -1 },
   {},
-  { tailBend: 1, earBend: -1 },
+  { tailBend: 1, ears: 'tilted' },
   { tailBend: 1 },
   { ...heights(0, -1, 0) },
   { ...heights(0, -1, -1), tailBend: -1 },
@@ -67,23 +65,23 @@ const IDLE: Partial<Pose>[] = [
 // A gallop leaves the ground twice: stretched out in the first frame, and gathered in the fifth.
 const RUN: Partial<Pose>[] = [
   { ...heights(3, 3, 2), fore: 'reach', hind: 'trail', gather: -1, tailBend: -2 },
-  { ...heights(1, 0, 1), fore: 'land', hind: 'fold', tailBend: 0, earBend: 1 },
-  { ...heights(0, -1, -1), fore: 'bear', hind: 'tuck', gather: 1, tailBend: 2, earBend: 1 },
-  { ...heights(1, 0, -1), fore: 'push', hind: 'swing', gather: 1, tailBend: 3 },
-  { ...heights(2, 2, 0), fore: 'trail', hind: 'reach', gather: 2, tailBend: 2 },
-  { ...heights(0, 1, 0), fore: 'fold', hind: 'land', gather: 1, tailBend: 3 },
-  { ...heights(-1, 0, 0), fore: 'tuck', hind: 'bear', tailBend: 2, earBend: -1 },
-  { ...heights(0, 1, 1), fore: 'swing', hind: 'push', tailBend: 0, earBend: -1 },
+  { ...heights(1, 0, 1), fore: 'land', hind: 'fold', tailBend: 0, ears: 'tilted' },
+  { ...heights(0, -1, -1), fore: 'bear', hind: 'tuck', gather: 1, tailBend: 2, ears: 'up' },
+  { ...heights(1, 0, -1), fore: 'push', hind: 'swing', gather: 1, tailBend: 3, ears: 'tilted' },
+  { ...heights(2, 2, 0), fore: 'trail', hind: 'reach', gather: 2, tailBend: 3, ears: 'tilted' },
+  { ...heights(0, 1, 0), fore: 'fold', hind: 'land', gather: 1, tailBend: 3, ears: 'tilted' },
+  { ...heights(-1, 0, 0), fore: 'tuck', hind: 'bear', tailBend: 2 },
+  { ...heights(0, 1, 1), fore: 'swing', hind: 'push', tailBend: 0 },
 ];
 
 const CELEBRATE: Partial<Pose>[] = [
   { tailBend: 2 },
   { ...heights(-1, -1, -2), fore: 'bear', hind: 'bear', tailBend: -1 },
   { ...heights(0, 2, 2), fore: 'tuck', hind: 'push', ears: 'back', tailBend: -3 },
-  { ...heights(3, 4, 4), fore: 'swing', hind: 'trail', ears: 'back', tailBend: -1 },
-  { ...heights(4, 5, 5), fore: 'reach', hind: 'trail', earBend: -1, tailBend: 2 },
-  { ...heights(4, 4, 5), fore: 'reach', hind: 'fold', tailBend: 0 },
-  { ...heights(1, 0, 1), fore: 'land', hind: 'tuck', earBend: 1, tailBend: -2 },
+  { ...heights(3, 4, 3), fore: 'swing', hind: 'trail', ears: 'back', tailBend: -1 },
+  { ...heights(4, 5, 4), fore: 'reach', hind: 'trail', ears: 'tilted', tailBend: 2 },
+  { ...heights(4, 3, 4), fore: 'reach', hind: 'fold', tailBend: 0 },
+  { ...heights(1, 0, 1), fore: 'land', hind: 'tuck', tailBend: -2 },
   { ...heights(-1, -1, -1), fore: 'bear', hind: 'bear', tailBend: 0 },
 ];
 

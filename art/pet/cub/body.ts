@@ -1,57 +1,57 @@
 import { part, type Body } from '../figure';
 
 const RUMP = `
-  ...++++++ooo
-  .+++++oooooo
-  .++ooooooooo
-  +ooooooooooo
-  oooooooooooo
-  oooooooooooo
-  xooooooooooo
-  xxoooooxxxxx
-  .xxxxxxvvvvv
-  ...xxxvvvvvv
+  ....+++++oooo
+  ..+++++oooooo
+  .+++ooooooooo
+  .+ooooooooooo
+  ooooooooooooo
+  ooooooooooooo
+  xoooooooooooo
+  .xooooooxxxxx
+  ..xxxxxxvvvvv
+  ....xxxvvvvvv
 `;
 
 const CHEST = `
-  oooooooooooo.
-  oooooooooooo.
-  oooxxxxxvvvvv
-  ooooxxxxvvvvv
-  oooooxxvvvvvv
-  oooooooovvvvv
-  ooooooowwwwww
-  xxooooowwwww.
-  vvvvvvvwwwv..
-  vvvvvvvvvv...
+  oooooooooooo..
+  ooxxxxxxxxxx..
+  ooxxxxxxvvvvvv
+  oooxxxxxvvvvvv
+  ooooxxxvvvvvvv
+  ooooooowwwwwwv
+  ooooooowwwwwwv
+  xxooooowwwwwv.
+  vvvvvvvwwwvv..
+  vvvvvvvvvv....
 `;
 
 const RAISED_TAIL = `
-  ....www.....
-  ..wwwwww....
-  .wwwwwww....
-  .wwwwwwwv...
-  wwwwwwwvX...
-  wwXwwXvXX...
-  XXXXXXXXXo..
-  +XXXXXXooo..
-  ++oooooooo..
-  .+ooooooooo.
-  .ooooooooooo
-  ..xxoooooooo
-  ...xxxxxxxxx
-  ......xxxxxx
+  .ww...........
+  .wwwww........
+  wwwwwwww......
+  wwwwwwwXX.....
+  wwwwXXXXX+....
+  vwwwwXXX++....
+  vXvwwXX++oo...
+  XXXXXX+oooo...
+  .XXXoooooooo..
+  .xxooooooooooo
+  ..xxxoooooooo.
+  ....xxxxxoooo.
+  .......xxxxxxx
 `;
 
 const STREAMING_TAIL = `
-  ....wwXX++.....
-  ..wwwwwXX+++...
-  wwwwwwXXXooo+..
-  .wwwwwwXXooooo.
-  .wwwwwXXXoooooo
-  ..vwwwwXXoooooo
-  ...vvvXXXxxxxxx
-  .....vXXxxxx...
+  ......wwX+.........
+  ...wwwwwXX+++......
+  wwwwwwXXXoo++......
+  .wwwwwwXXoooo+.....
+  .vwwwwwXXoooooooo..
+  ..vwwwXXXooooooooo.
+  ...vvwwXXxooooooooo
+  .....vvXXxxxxxxxxx.
+  .......Xxxxx.......
 `;
 
 const STRAP = `
@@ -63,12 +63,12 @@ const STRAP = `
 `;
 
 export const body: Body = {
-  rump: part({ x: 16, y: 39 }, RUMP),
-  chest: part({ x: 26, y: 39 }, CHEST),
+  rump: part({ x: 16, y: 38 }, RUMP),
+  chest: part({ x: 27, y: 38 }, CHEST),
   tails: {
-    raised: part({ x: 7, y: 31 }, RAISED_TAIL),
-    streaming: part({ x: 3, y: 37 }, STREAMING_TAIL),
+    raised: part({ x: 6, y: 29 }, RAISED_TAIL),
+    streaming: part({ x: 3, y: 35 }, STREAMING_TAIL),
   },
-  satchelCenter: { x: 22, y: 41 },
-  satchelStrap: part({ x: 23, y: 44 }, STRAP),
+  satchelCenter: { x: 20, y: 39 },
+  satchelStrap: part({ x: 23, y: 43 }, STRAP),
 };

@@ -1,0 +1,77 @@
+import { part, type Body } from '../figure';
+
+const RUMP = `
+  ...+++++++++
+  .+++++++++++
+  .++ooooooooo
+  +ooooooooooo
+  oooooooooooo
+  oooooooooooo
+  xoooooxxxxxx
+  .xxxxxxvvvvv
+  .........vvv
+`;
+
+const CHEST = `
+  .......oxxxvvvvv..
+  ......+oxxxvvvvv..
+  ....++ooxxxvvvvvv.
+  +++++ooooxxvvvvvv.
+  ++ooooooooowvvvvv.
+  ooooooooooowwwwwww
+  ooooooooooowwwwwww
+  oooooooooooowwwwv.
+  oooooooooooowwwwv.
+  oooooooooooowwwv..
+  xxxoooooooowwvv...
+  vvxxxxxoooovvv....
+  ..vvvvvvvvvv......
+`;
+
+const RAISED_TAIL = `
+  .ww.............
+  .wwww...........
+  wwwwwww.........
+  wwwwwwXX........
+  wwwXXXXX+.......
+  vwwwXXX++.......
+  vXXXXX+oXX......
+  XXXXoooXXX......
+  .XoooXXXXo+.....
+  .xoXXXXooo+.....
+  ..XXXXoooooo+...
+  ...Xxxooooooooo.
+  .....xxxxooooooo
+  .......xxxxxoooo
+  ..........xxxxxx
+`;
+
+const STREAMING_TAIL = `
+  ....wwX++...........
+  .wwwwwXX++X.........
+  wwwwwXXXooXX+.......
+  .vwwwwXXooXX+++.....
+  ..vwwXXooXXXooo++...
+  ...vvwXXooXXoooooooo
+  .....vXxxXXxxxoooooo
+  ........xXXx..xxxxx.
+`;
+
+const STRAP = `
+  ss
+  ss
+  ss
+  ss
+  SS
+`;
+
+export const body: Body = {
+  rump: part({ x: 15, y: 33 }, RUMP),
+  chest: part({ x: 25, y: 30 }, CHEST),
+  tails: {
+    raised: part({ x: 4, y: 20 }, RAISED_TAIL),
+    streaming: part({ x: 2, y: 28 }, STREAMING_TAIL),
+  },
+  satchelCenter: { x: 23, y: 33 },
+  satchelStrap: part({ x: 26, y: 37 }, STRAP),
+};
