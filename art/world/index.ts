@@ -1,7 +1,7 @@
-import { BADGE_CODES, BELTS } from '@kilopaw/rules';
+import { BADGE_CODES, BELTS, isOfKind, ITEM_CODES } from '@kilopaw/rules';
 
 import { BELT_SIZE, GEM_SIZE, MEDAL_SIZE } from '@/components/pixel/art-sizes';
-import { DAYLIGHTS } from '@/features/pet/scene/daylight';
+import { DAYLIGHTS, type Daylight } from '@/features/pet/scene/daylight';
 
 import type { ArtImage } from '../art-file';
 import { center, enlarge, fill, type Picture } from '../picture';
@@ -18,7 +18,7 @@ const ICON_ENLARGEMENT = 8;
 
 export function worldImages(): ArtImage[] {
   return [
-    ...DAYLIGHTS.map((daylight) => image(`landscape-${daylight}`, drawLandscape(daylight))),
+    ...DAYLIGHTS.flatMap(landscapes),
     image('room', drawRoom()),
     ...Object.entries(drawParticleSheets()).map(([code, picture]) => image(code, picture)),
     icon('gem', drawGem(), GEM_SIZE),
@@ -27,6 +27,13 @@ export function worldImages(): ArtImage[] {
     ...BADGE_CODES.map((code) => icon(`medals/${code}`, drawMedal(code), MEDAL_SIZE)),
     ...BADGE_CODES.map((code) => icon(`locked-medals/${code}`, drawLockedMedal(code), MEDAL_SIZE)),
   ];
+}
+
+function landscapes(daylight: Daylight): ArtImage[] {
+  const weathers = ITEM_CODES.filter((code) => isOfKind(code, 'weather'));
+  return [undefined, ...weathers].map((weather) =>
+    image(`landscapes/${weather ?? 'clear'}-${daylight}`, drawLandscape(daylight, weather)),
+  );
 }
 
 function icon(name: string, picture: Picture, size: number): ArtImage {

@@ -1,4 +1,5 @@
 import type { Daylight } from '@/features/pet/scene/daylight';
+import type { WeatherCode } from '@/features/pet/scene/particles';
 
 import type { Palette } from '../../picture';
 
@@ -27,7 +28,7 @@ const SHADES: Record<Daylight, Record<Material, string>> = {
     sky: '#ffeab8 #ffd9b0 #fbc5b8 #e6b9cf #c3b4e0 #a3aee6',
     sunOrMoon: '#fffdf0 #fff2c4',
     cloud: '#fff0e0 #f7c3c4',
-    snow: '#fff0e3 #dcc4e0',
+    snow: '#fffaf3 #dcc4e0',
     mountain: '#e8bfc6 #c9a8cc #a896c6',
     farWood: '#aec2a6 #86a6a4 #6f8c9e',
     water: '#fff3da #ecd0d2 #bcb7cc',
@@ -59,7 +60,7 @@ const SHADES: Record<Daylight, Record<Material, string>> = {
     sky: '#ffd98a #ffb877 #f7957c #dc7c92 #ab6ba3 #7b5ca3',
     sunOrMoon: '#fff6cf #ffe291',
     cloud: '#ffc9a1 #e58d98',
-    snow: '#ffd6b5 #c79abc',
+    snow: '#ffead9 #c79abc',
     mountain: '#e2969a #b97fa6 #94699f',
     farWood: '#a08f8c #7d738f #655f88',
     water: '#ffe3a8 #f0a791 #b98399',
@@ -89,11 +90,61 @@ const SHADES: Record<Daylight, Record<Material, string>> = {
   },
 };
 
-export function landscapePalette(daylight: Daylight): Palette {
+/** What each weather does to the materials, as seen by day. */
+const WEATHERED: Record<WeatherCode, Partial<Record<Material, string>>> = {
+  'weather-rain': {
+    sky: '#c5d5de #b3c5d6 #9fb3cb #8da1bf #7e90b3 #7282a7',
+    cloud: '#c9d4e3 #75839f',
+    snow: '#e4ebf5 #b3c1dc',
+    mountain: '#a9bccf #8fa3c6 #7889b3',
+    farWood: '#88b5a2 #66999a #55838f',
+    water: '#cfe3ec #89b4cf #719bb8',
+    grass: '#a8d189 #86bd74 #64a266 #45825c',
+    leaves: '#98c975 #63a962 #42875c #32654f',
+    path: '#c9d3d9 #cfb996 #ad957d',
+  },
+  'weather-snow': {
+    sky: '#dbe6f5 #c8d8f0 #b3c8ea #a1b7e2 #91a7da #8498d1',
+    cloud: '#eef3fc #c5d2ec',
+    farWood: '#eef4fd #c9dbea #6f96a6',
+    water: '#f4fbff #b4d6ee #98bfdf',
+    grass: '#ffffff #eef4fd #d8e4f7 #b3c5e6',
+    leaves: '#ffffff #dfeaf8 #5c8f88 #416c70',
+    path: '#dde3f3 #cad2ea #aeb8db',
+    petals: '#ffffff #eef4fd #eef4fd #e8605a',
+  },
+  'weather-leaves': {
+    farWood: '#d3cc94 #d9a86c #b5835f',
+    grass: '#ece088 #cfc76c #aaa85c #7f8650',
+    leaves: '#ffd661 #f5a03f #d4683a #9c463c',
+  },
+};
+
+const TINTS: Record<Daylight, string> = {
+  dawn: '#ffe9e6',
+  day: '#ffffff',
+  dusk: '#f5c3b8',
+  night: '#8088bd',
+};
+
+export function landscapePalette(daylight: Daylight, weather?: WeatherCode): Palette {
   const materials = Object.keys(LETTERS) as Material[];
   const entries = materials.flatMap((material) => {
-    const shades = SHADES[daylight][material].split(' ');
+    const shades = shadesOf(material, daylight, weather);
     return shades.map((color, index) => [LETTERS[material].charAt(index), color]);
   });
   return Object.fromEntries(entries);
+}
+
+function shadesOf(material: Material, daylight: Daylight, weather?: WeatherCode): string[] {
+  const weathered = weather && WEATHERED[weather][material];
+  if (!weathered) return SHADES[daylight][material].split(' ');
+  return weathered.split(' ').map((color) => multiply(color, TINTS[daylight]));
+}
+
+function multiply(color: string, tint: string): string {
+  const channels = Buffer.from(color.slice(1), 'hex');
+  const light = Buffer.from(tint.slice(1), 'hex');
+  const lit = channels.map((channel, index) => (channel * light.readUInt8(index)) / 255);
+  return `#${Buffer.from(lit).toString('hex')}`;
 }

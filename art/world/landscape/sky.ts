@@ -21,36 +21,36 @@ const BAND_EDGE = `
   ................................................................
 `;
 
-export function drawSky(daylight: Daylight): Picture {
+export function drawSky(daylight: Daylight, isOvercast: boolean): Picture {
   const bands = BANDS.flatMap(({ letter, up }) => [
     ...fillBelow(letter, up),
     ...strip(draw(BAND_EDGE, { '#': letter }), up),
   ]);
-  return tilingLayer(bands, lightsOf(daylight));
+  return tilingLayer(bands, isOvercast ? [] : lightsOf(daylight));
 }
 
 export function drawClouds(): Picture {
   return tilingLayer(
-    stand(grid(BIG_CLOUD), [24, 58], [-84, 46], [-22, 88], [110, 72]),
+    stand(grid(BIG_CLOUD), [34, 60], [-84, 46], [-22, 88], [110, 72]),
     stand(grid(SMALL_CLOUD), [78, 48], [-56, 70], [40, 104], [-110, 98]),
-    stand(grid(WISP), [-36, 47], [44, 80], [122, 52], [-30, 118]),
+    stand(grid(WISP), [-44, 56], [44, 80], [122, 52], [-30, 118]),
   );
 }
 
 function lightsOf(daylight: Daylight): Layer[] {
   switch (daylight) {
     case 'dawn':
-      return stand(grid(SUN), [-31, 36]);
+      return stand(grid(SUN), [-14, 42]);
     case 'day':
-      return stand(grid(SUN), [-29, 50]);
+      return stand(grid(SUN), [-9, 57]);
     case 'dusk':
-      return stand(grid(SUN), [-33, 27]);
+      return stand(grid(SUN), [-15, 38]);
     case 'night':
       return [
         ...stand(grid('O'), ...scatter(110, 38, GROUND_LINE)),
         ...stand(grid('o'), ...scatter(37, 46, GROUND_LINE)),
         ...stand(grid(STAR), ...scatter(23, 48, GROUND_LINE)),
-        ...stand(grid(MOON), [-29, 50]),
+        ...stand(grid(MOON), [-9, 58]),
       ];
   }
 }

@@ -7,13 +7,9 @@ import { BackdropLayer } from './backdrop-layer';
 import { LANDSCAPE_LAYERS, ROOM_LAYERS, type LandscapeLayer } from './backdrop-layout';
 import type { Daylight } from './daylight';
 import type { Framing } from './framing';
+import { LANDSCAPES } from './landscape-images';
+import type { WeatherCode } from './particles';
 
-const LANDSCAPES: Record<Daylight, ImageRequireSource> = {
-  dawn: require('@/assets/world/landscape-dawn.png'),
-  day: require('@/assets/world/landscape-day.png'),
-  dusk: require('@/assets/world/landscape-dusk.png'),
-  night: require('@/assets/world/landscape-night.png'),
-};
 const ROOM: ImageRequireSource = require('@/assets/world/room.png');
 
 type Movement = {
@@ -32,10 +28,10 @@ const PARALLAX: Record<LandscapeLayer, { follows: keyof Movement; speed: number 
   verge: { follows: 'travel', speed: 1.3 },
 };
 
-type LandscapeProps = Movement & { daylight: Daylight; framing: Framing };
+type LandscapeProps = Movement & { daylight: Daylight; weather?: WeatherCode; framing: Framing };
 
-export function Landscape({ daylight, framing, ...movement }: LandscapeProps): ReactNode {
-  const backdrop = useImage(LANDSCAPES[daylight]);
+export function Landscape({ daylight, weather, framing, ...movement }: LandscapeProps): ReactNode {
+  const backdrop = useImage(LANDSCAPES[weather ?? 'clear'][daylight]);
   if (!backdrop) return null;
 
   return LANDSCAPE_LAYERS.map((layer, index) => (

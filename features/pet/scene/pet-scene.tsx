@@ -74,6 +74,7 @@ export function PetScene({
           >
             <Landscape
               daylight={daylight}
+              weather={weather}
               framing={framing}
               travel={pathTravel}
               seconds={seconds}
