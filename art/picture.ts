@@ -26,6 +26,15 @@ export function pixelAt(picture: Picture, x: number, y: number): Pixel {
   return isInside ? picture.pixels[y * picture.width + x] : undefined;
 }
 
+export function neighborsOf(picture: Picture, x: number, y: number): Pixel[] {
+  return [
+    pixelAt(picture, x - 1, y),
+    pixelAt(picture, x + 1, y),
+    pixelAt(picture, x, y - 1),
+    pixelAt(picture, x, y + 1),
+  ];
+}
+
 /** Reads rows of letters, one letter a pixel, where a dot is clear. Indentation is ignored. */
 export function grid(text: string): Picture {
   const rows = text.trim().split(/\s+/);
@@ -115,11 +124,7 @@ export function mirror(picture: Picture): Picture {
 export function outline(picture: Picture, color: string): Picture {
   const padded = center(picture, fill(picture.width + 2, picture.height + 2, undefined));
   return plot(padded.width, padded.height, (x, y) => {
-    const touchesShape =
-      pixelAt(padded, x - 1, y) ??
-      pixelAt(padded, x + 1, y) ??
-      pixelAt(padded, x, y - 1) ??
-      pixelAt(padded, x, y + 1);
+    const touchesShape = neighborsOf(padded, x, y).some(Boolean);
     return pixelAt(padded, x, y) ?? (touchesShape ? color : undefined);
   });
 }

@@ -8,13 +8,14 @@ export const FLOWERS: Record<ItemCodeOf<'flower'>, WornItemArt> = {
   'flower-daisy': {
     palette: { ...LEAF, w: '#ffffff', v: '#cdd0ea', '+': '#fff09a', y: '#ffcb3d', Y: '#e8942d' },
     worn: `
-      ..w.w..
-      .wwvww.
-      wwvyvww
-      .vyyYv.
-      wwvYvww
-      .wwvww.
-      ..w.w..
+      ...www...
+      ...www...
+      ww.vwv.ww
+      www++ywww
+      .vv+yYvv.
+      ..wyYYw..
+      .wwwvwww.
+      .wwv.vww.
     `,
     icon: `
       .......www.......

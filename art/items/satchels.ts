@@ -106,34 +106,33 @@ export const SATCHELS: Record<ItemCodeOf<'satchel'>, WornItemArt> = {
       b: '#4d8df0',
     },
     worn: `
-      ..wwwww...
-      ..wvwvw...
+      ...xxxx...
       .++++++++.
-      +++++++++o
-      X+++yy++oX
-      oXXXyyXXXx
-      ooooooooox
-      .wbwbwbwb.
+      ++vwwwwv+o
+      +owvwwvwox
+      oowwbbwwox
+      oowwwwwwox
+      ooxxxxxxox
+      .xxxxxxxx.
     `,
     icon: `
       ...wwwwwwwww........
-      ...vwwwwwwwv.vvvvv..
-      ...wvwwwwwvwXvvvbv..
-      ...wwvwwwvwwXvvvvv..
-      ...wwwvovwwwXvvvvv..
+      ...wwwwwwbbw.vvvvv..
+      ...wvvvwwbbwsvvvvv..
       ..XXXXXXXXXXXXXXXX..
       .++++++++++++++++++.
       +++++++++++++++++++o
-      +++++++++++++++++++o
       o++++++++yy+++++++oo
-      Xo++++++yyyy+++++ooX
-      oXXoooooyyyyoooooXXx
-      oooXXXXXXyyXXXXXXoox
-      oooooooooXXoooooooox
+      XooooooooyyooooooooX
+      oXXXXXXXXyyXXXXXXXXx
       ooooooooooooooooooox
-      wwbbwwbbwwbbwwbbwwbs
-      wbbwwbbwwbbwwbbwwbsv
-      xooooooooooooooooxxx
+      ooooovwwwwwwwwvoooox
+      ooooowvwwwwwwvwoooox
+      ooooowwvwwwwvwwoooox
+      ooooowwwvbbvwwwoooox
+      ooooowwwwbbwwwwoooox
+      ooooowwwwwwwwwwoooxx
+      xooooxxxxxxxxxxooxxx
       .xxxxxxxxxxxxxxxxxx.
     `,
   },

@@ -51,39 +51,41 @@ const HAMPER = `
 
 const EYES = {
   right: `
-    .***.....***.
-    ***##...***##
-    ***##...***##
-    .***.....***.
+    .****.....****.
+    ******...******
+    ***##*...***##*
+    ***##*...***##*
+    .****.....****.
   `,
   left: `
-    .***.....***.
-    ##***...##***
-    ##***...##***
-    .***.....***.
+    .****.....****.
+    ******...******
+    *##***...*##***
+    *##***...*##***
+    .****.....****.
   `,
   smiling: `
-    .............
-    .***.....***.
-    *...*...*...*
-    .............
+    .****.....****.
+    **..**...**..**
+    *....*...*....*
+    ...............
   `,
 };
 
 type BasketPose = { gap: number; eyes?: keyof typeof EYES; shift?: number; hop?: number };
 
 const PEEK: BasketPose[] = [
-  { gap: 6 },
-  { gap: 6 },
-  { gap: 6 },
-  { gap: 6 },
-  { gap: 6, eyes: 'left' },
-  { gap: 6, eyes: 'left' },
-  { gap: 6, eyes: 'left' },
-  { gap: 6 },
-  { gap: 6, eyes: 'smiling' },
+  { gap: 7 },
+  { gap: 7 },
+  { gap: 7 },
+  { gap: 7 },
+  { gap: 7, eyes: 'left' },
+  { gap: 7, eyes: 'left' },
+  { gap: 7, eyes: 'left' },
+  { gap: 7 },
   { gap: 7, eyes: 'smiling' },
-  { gap: 6, eyes: 'smiling' },
+  { gap: 8, eyes: 'smiling' },
+  { gap: 7, eyes: 'smiling' },
   { gap: 3 },
   { gap: 1 },
   { gap: 1 },
@@ -97,8 +99,8 @@ const RATTLE: BasketPose[] = [
   { gap: 1, shift: -1 },
   { gap: 1, hop: 2 },
   { gap: 5, hop: 3, eyes: 'smiling' },
-  { gap: 7, hop: 2, eyes: 'smiling' },
-  { gap: 6, eyes: 'smiling' },
+  { gap: 8, hop: 2, eyes: 'smiling' },
+  { gap: 7, eyes: 'smiling' },
   { gap: 1 },
 ];
 

@@ -1,11 +1,21 @@
 import { FRAME_SIZE } from '@/features/pet/sprite/sheet-layout';
 
-import { at, compose, outline, paint, pixelAt, plot, type Layer, type Picture } from '../picture';
-import type { Figure, LegPose, Point } from './figure';
+import { at, outline, paint, pixelAt, plot, type Picture } from '../picture';
+import {
+  bentSideways,
+  bentUpwards,
+  centeredOn,
+  inFrame,
+  moved,
+  OUTLINE_LETTER,
+  outlined,
+  overlap,
+  smoothed,
+  withoutPinholes,
+} from './assembly';
+import type { Figure, LegPose } from './figure';
 import { poseBefore, type Pose } from './motions';
 
-const OUTLINE_LETTER = '#';
-const CREASE_LETTER = '%';
 const RUNNING_STANCE = 3;
 const IN_SHADOW = { '+': 'x', o: 'x', x: 'X', X: 'X', w: 'v', v: 'u' };
 
@@ -14,7 +24,7 @@ export function petFrame(figure: Figure, pose: Pose): Picture {
   const backToFront = [farLegs, tail, trunk, ruff, headFrame].map((drawPart) =>
     drawPart(figure, pose),
   );
-  return outlined(backToFront.reduce(overlap));
+  return withoutPinholes(outlined(backToFront.reduce(overlap)));
 }
 
 /** The satchel alone, less what the head and ruff hide, so that it can be drawn over the pet. */
@@ -71,46 +81,5 @@ function legHeight(leg: LegPose, jointHeight: number): number {
 function tail({ body }: Figure, pose: Pose): Picture {
   const bend = pose.tail === 'raised' ? bentSideways : bentUpwards;
   const slices = bend(body.tails[pose.tail], pose.tailBend);
-  return inFrame(slices.map((slice) => moved(slice, pose.gather, pose.hipHeight)));
-}
-
-/** Slides the rows so that the top moves right by `pixels` and the bottom stays. */
-function bentSideways({ picture, x: left, y: top }: Layer, pixels: number): Layer[] {
-  return Array.from({ length: picture.height }, (_, y) => {
-    const row = plot(picture.width, 1, (x) => pixelAt(picture, x, y));
-    return at(row, left + Math.round(pixels * (1 - y / picture.height)), top + y);
-  });
-}
-
-/** Slides the columns so that the left end moves up by `pixels` and the right end stays. */
-function bentUpwards({ picture, x: left, y: top }: Layer, pixels: number): Layer[] {
-  return Array.from({ length: picture.width }, (_, x) => {
-    const column = plot(1, picture.height, (_x, y) => pixelAt(picture, x, y));
-    return at(column, left + x, top - Math.round(pixels * (1 - x / picture.width)));
-  });
-}
-
-/** Where one part lies over another, a crease in the fur's darkest shade keeps them apart. */
-function overlap(behind: Picture, front: Picture): Picture {
-  const edge = outlined(front);
-  return plot(FRAME_SIZE, FRAME_SIZE, (x, y) => {
-    const isCrease = pixelAt(edge, x, y) && pixelAt(behind, x, y);
-    return pixelAt(front, x, y) ?? (isCrease ? CREASE_LETTER : pixelAt(behind, x, y));
-  });
-}
-
-function outlined(frame: Picture): Picture {
-  return inFrame([at(outline(frame, OUTLINE_LETTER), -1, -1)]);
-}
-
-function centeredOn({ x, y }: Point, picture: Picture): Layer {
-  return at(picture, x - Math.floor(picture.width / 2), y - Math.floor(picture.height / 2));
-}
-
-function moved({ picture, x, y }: Layer, forward: number, up: number): Layer {
-  return at(picture, x + forward, y - up);
-}
-
-function inFrame(layers: Layer[]): Picture {
-  return compose(FRAME_SIZE, FRAME_SIZE, layers);
+  return smoothed(inFrame(slices.map((slice) => moved(slice, pose.gather, pose.hipHeight))));
 }

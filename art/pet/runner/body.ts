@@ -108,6 +108,6 @@ export const body: Body = {
     raised: part({ x: 4, y: 10 }, RAISED_TAIL),
     streaming: part({ x: 2, y: 19 }, STREAMING_TAIL),
   },
-  satchelCenter: { x: 22, y: 31 },
+  satchelCenter: { x: 23, y: 30 },
   satchelStrap: part({ x: 25, y: 34 }, STRAP),
 };

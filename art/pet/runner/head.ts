@@ -14,10 +14,10 @@ const SKULL = `
   .....+ooooowwooooooowwoo..
   .....oooooooooooooooooooo.
   ....ooooooooooooooooooooo.
-  .ooooooooooooooooooooooooo
-  ..xoooooooooooowwwoooooooo
-  ...xxooowwwwwwwwwwwwwwwwww
-  ....xxowwwwwwwwwwwwwwwwwww
+  .oooooooooooooooooooooooo.
+  ..xooooooooooooowwwooooooo
+  ...xxooowwwwwwwwwwwwwwwww.
+  ....xxowwwwwwwwwwwwwwwwww.
   ...xxxxwwwwwwwwwwwwwwwwwv.
   .....xxvwwwwwwwwwwwwwwwv..
   .......vvvwwwwwwwwwwwvv...

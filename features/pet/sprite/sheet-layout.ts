@@ -7,7 +7,7 @@ export const SHEET_COLUMNS = 8;
 export const FOOT_LINE = 54;
 
 /** From the ground to the tips of the ears, by form. */
-export const STANDING_HEIGHTS = { 1: 35, 2: 44, 3: 49 };
+export const STANDING_HEIGHTS = { 1: 38, 2: 48, 3: 50 };
 
 export const AVATAR_SIZE = 36;
 export const ITEM_ICON_SIZE = 24;

@@ -1,0 +1,105 @@
+import { useMutation } from '@tanstack/react-query';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
+import { Screen } from '@/components/ui/screen';
+import { ScreenHeader } from '@/components/ui/screen-header';
+import { TextField } from '@/components/ui/text-field';
+import { useAuth } from '@/features/auth/hooks/use-auth';
+import { useSyncStatus } from '@/features/sync/hooks/use-sync-status';
+
+import type { Adoption } from '../hooks/use-adoption';
+import { useCycles } from '../hooks/use-cycles';
+import { useIsKeyboardOpen } from '../hooks/use-is-keyboard-open';
+import { IDLE_CYCLES_PER_SECOND } from '../sprite/sheet-layout';
+import { Basket, BASKET_DESCRIPTION } from './basket';
+import { CoatOdds } from './coat-odds';
+import { Stage } from './stage';
+
+const STAGE_SHARE_OF_HEIGHT = 0.26;
+
+type AdoptionFormProps = { adoption: Adoption; onBack: () => void };
+
+export function AdoptionForm({ adoption, onBack }: AdoptionFormProps): ReactElement {
+  const window = useWindowDimensions();
+  const isKeyboardOpen = useIsKeyboardOpen();
+  const peeks = useCycles(IDLE_CYCLES_PER_SECOND);
+
+  return (
+    <Screen
+      footer={
+        <>
+          {!adoption.isAdopting && !isKeyboardOpen && <Obstacle failure={adoption.failure} />}
+          <Button label="Adopt" loading={adoption.isAdopting} onPress={adoption.adopt} />
+        </>
+      }
+    >
+      {adoption.isFirstPet ? (
+        <FirstPetHeader />
+      ) : (
+        <ScreenHeader title="Adopt another cub" onBack={onBack} />
+      )}
+      {/* On a small phone the keyboard leaves room for the field and the button alone. */}
+      {!isKeyboardOpen && (
+        <Stage label={BASKET_DESCRIPTION} maxHeight={window.height * STAGE_SHARE_OF_HEIGHT}>
+          <Basket motion="peek" cycles={peeks} />
+        </Stage>
+      )}
+      <TextField
+        label="Name"
+        placeholder="What will you call your cub?"
+        value={adoption.name}
+        error={adoption.nameError}
+        readOnly={adoption.isAdopting}
+        autoCapitalize="words"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="done"
+        onChangeText={adoption.setName}
+      />
+      <CoatOdds />
+    </Screen>
+  );
+}
+
+function FirstPetHeader(): ReactElement {
+  const signOut = useMutation({ mutationFn: useAuth().signOut });
+
+  return (
+    <>
+      <ScreenHeader
+        title="Adopt a cub"
+        right={
+          <Button
+            label="Sign out"
+            variant="quiet"
+            compact
+            loading={signOut.isPending}
+            onPress={() => signOut.mutate()}
+          />
+        }
+      />
+      {signOut.isError && (
+        <Notice tone="danger" message="This phone could not sign you out. Try again." />
+      )}
+    </>
+  );
+}
+
+function Obstacle({ failure }: { failure: Error | null }): ReactElement | null {
+  const { isOffline } = useSyncStatus();
+
+  if (isOffline) {
+    return (
+      <Notice
+        tone="warning"
+        icon={WifiOff}
+        message="Adopting needs a connection. Your cub will wait for you."
+      />
+    );
+  }
+  return failure && <Notice tone="danger" message={failure.message} />;
+}
