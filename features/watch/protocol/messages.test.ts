@@ -1,9 +1,13 @@
+import { aRunState } from '@/test/support/watch-builders';
+import control from '@/test/watch-protocol/messages/control.json';
 import liveIdle from '@/test/watch-protocol/messages/live-idle.json';
 import live from '@/test/watch-protocol/messages/live.json';
+import signedOut from '@/test/watch-protocol/messages/profile-signed-out.json';
+import receipt from '@/test/watch-protocol/messages/receipt.json';
 import indoor from '@/test/watch-protocol/messages/recording-indoor.json';
 import outdoor from '@/test/watch-protocol/messages/recording-outdoor.json';
 
-import { readWatchMessage } from './messages';
+import { readWatchMessage, writeMessage } from './messages';
 
 function read(message: unknown) {
   return readWatchMessage(JSON.stringify(message));
@@ -48,5 +52,26 @@ describe('readWatchMessage', () => {
     const recording = { ...indoor.recording, avgHeartRate: 999 };
 
     expect(read({ ...indoor, recording })).toEqual(read(indoor));
+  });
+});
+
+describe('writeMessage', () => {
+  it('writes a control message as in the example', () => {
+    const { startedAt, changedAt } = control.run;
+    const run = aRunState({ status: 'paused', startedAt, changedAt });
+
+    expect(JSON.parse(writeMessage({ type: 'control', run }, control.sentAt))).toEqual(control);
+  });
+
+  it('writes a receipt as in the example, with a whole time', () => {
+    const text = writeMessage({ type: 'receipt', runIds: receipt.runIds }, receipt.sentAt + 0.25);
+
+    expect(JSON.parse(text)).toEqual(receipt);
+  });
+
+  it('leaves out the runner of a signed-out profile', () => {
+    const text = writeMessage({ type: 'profile', runner: undefined }, signedOut.sentAt);
+
+    expect(JSON.parse(text)).toStrictEqual(signedOut);
   });
 });

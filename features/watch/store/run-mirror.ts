@@ -69,8 +69,8 @@ export function createRunMirror(dependencies: Dependencies): RunMirror {
 
     const settled = await hearState(heard);
     if (figures && recorder.store.getState().live?.runId === heard.runId) {
-      const { meters, secondsPerKm = null, heartRate } = figures;
-      recorder.showWatchFigures({ meters, secondsPerKm, heartRate });
+      const meters = Math.round(figures.meters);
+      recorder.showWatchFigures({ ...figures, meters, secondsPerKm: figures.secondsPerKm ?? null });
     }
 
     if (!isSameState(settled, heard)) await publisher.publish({ type: 'control', run: settled });
