@@ -1,0 +1,3 @@
+import type { HealthSource } from './types';
+
+export function createHealth(): HealthSource;
