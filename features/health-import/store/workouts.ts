@@ -1,0 +1,65 @@
+import { endedBeforeAdoption, type PetFacts, type Recording } from '@kilopaw/rules';
+
+import type { Clock } from '@/device/clock/types';
+import type { Workout } from '@/device/health/types';
+
+// Our watch apps send their runs to the phone themselves, with a route.
+const OWN_APP_IDS = ['app.kilopaw', 'app.kilopaw.watch'];
+
+export type SkipReason =
+  'own-watch' | 'before-adoption' | 'typed-in' | 'unfinished' | 'no-distance';
+
+export type SkippedWorkout = { workout: Workout; reason: SkipReason };
+
+/** Overlaps are not judged here: `settleAccount` decides which of two runs counts. */
+export function siftWorkouts(
+  workouts: Workout[],
+  firstPet: PetFacts,
+  now: number,
+): { importable: Workout[]; skipped: SkippedWorkout[] } {
+  const importable: Workout[] = [];
+  const skipped: SkippedWorkout[] = [];
+  for (const workout of workouts) {
+    const reason = reasonToSkip(workout, firstPet, now);
+    if (reason) skipped.push({ workout, reason });
+    else importable.push(workout);
+  }
+  return { importable, skipped };
+}
+
+export function isFromAnotherApp(workout: Workout): boolean {
+  return !OWN_APP_IDS.includes(workout.sourceId);
+}
+
+export function notYetImported(workouts: Workout[], runs: { externalId?: string }[]): Workout[] {
+  const workoutsById = new Map(workouts.map((workout) => [workout.id, workout]));
+  for (const { externalId } of runs) {
+    if (externalId) workoutsById.delete(externalId);
+  }
+  return [...workoutsById.values()];
+}
+
+/** Names no pet, so that the run goes to whichever was active when it started. */
+export function toRecording(workout: Workout, clock: Clock): Recording {
+  return {
+    source: 'import',
+    sourceName: workout.sourceName,
+    externalId: workout.id,
+    mode: workout.isIndoor ? 'indoor' : 'outdoor',
+    startedAt: new Date(workout.startedAt).toISOString(),
+    endedAt: new Date(workout.endedAt).toISOString(),
+    utcOffsetMinutes: workout.utcOffsetMinutes ?? clock.utcOffsetMinutes(workout.startedAt),
+    activeSeconds: Math.round(workout.activeSeconds),
+    meters: Math.round(workout.meters),
+  };
+}
+
+function reasonToSkip(workout: Workout, firstPet: PetFacts, now: number): SkipReason | undefined {
+  const endedAt = new Date(workout.endedAt).toISOString();
+  if (!isFromAnotherApp(workout)) return 'own-watch';
+  if (endedBeforeAdoption({ endedAt }, firstPet)) return 'before-adoption';
+  if (workout.isTypedIn) return 'typed-in';
+  if (workout.endedAt > now) return 'unfinished';
+  if (workout.meters <= 0) return 'no-distance';
+  return undefined;
+}
