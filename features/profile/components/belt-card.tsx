@@ -1,0 +1,62 @@
+import { beltProgress, distanceFigure, formatCount, formatDistanceLeft } from '@kilopaw/rules';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { BeltImage } from '@/components/pixel/belt-image';
+import { Card } from '@/components/ui/card';
+import { Figure } from '@/components/ui/figure';
+import { ProgressBar } from '@/components/ui/progress-bar';
+import { Text } from '@/components/ui/text';
+import { Space } from '@/constants/theme';
+import { useAccount } from '@/features/account/hooks/use-account';
+
+const BELT_SIZE = 64;
+
+export function BeltCard(): ReactElement {
+  const { user, runs } = useAccount();
+  const { belt, fraction, next } = beltProgress(user.totalMeters);
+  const runCount = runs.filter((run) => run.counted).length;
+  const wayAhead = next
+    ? `${formatDistanceLeft(next.metersLeft, user.units)} to the ${next.belt.name.toLowerCase()} belt`
+    : 'The last of the nine. What a long way!';
+
+  return (
+    <Card>
+      <View style={styles.belt}>
+        <View style={styles.title}>
+          <BeltImage code={belt.code} size={BELT_SIZE} />
+          <View style={styles.words}>
+            <Text variant="heading">{belt.name} belt</Text>
+            <Text variant="caption" color="textMuted">
+              {wayAhead}
+            </Text>
+          </View>
+        </View>
+        <ProgressBar label="Belt progress" fraction={fraction} />
+      </View>
+      <View style={styles.figures}>
+        <Figure
+          label="Total distance"
+          value={distanceFigure(user.totalMeters, user.units)}
+          unit={user.units}
+          style={styles.figure}
+        />
+        <Figure label="Runs" value={formatCount(runCount)} style={styles.figure} />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  belt: { padding: Space.lg, gap: Space.md },
+  title: { flexDirection: 'row', alignItems: 'center', gap: Space.lg },
+  words: { flex: 1, gap: Space.xxs },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: Space.lg,
+    paddingHorizontal: Space.lg,
+    paddingVertical: Space.md,
+  },
+  figure: { flexGrow: 1 },
+});
