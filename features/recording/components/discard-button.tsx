@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
@@ -8,15 +7,15 @@ import { useRecorder } from '../hooks/use-recorder';
 
 const WARNING = 'It is deleted for good, with the distance, gems and badges that it earned.';
 const WATCH_WARNING = 'Your watch’s recording of it is discarded too.';
-const FAILURE = 'This phone could not store that. Free some space and try again.';
 
 export function DiscardButton({ hadWatch }: { hadWatch: boolean }): ReactElement {
   const recorder = useRecorder();
   const [isAsking, setIsAsking] = useState(false);
-  const discard = useMutation({
-    mutationFn: recorder.discard,
-    onSuccess: () => setIsAsking(false),
-  });
+
+  function discard(): void {
+    setIsAsking(false);
+    void recorder.discard();
+  }
 
   return (
     <>
@@ -28,9 +27,7 @@ export function DiscardButton({ hadWatch }: { hadWatch: boolean }): ReactElement
         message={hadWatch ? `${WARNING} ${WATCH_WARNING}` : WARNING}
         confirmLabel="Discard run"
         cancelLabel="Keep it"
-        loading={discard.isPending}
-        error={discard.isError ? FAILURE : undefined}
-        onConfirm={() => discard.mutate()}
+        onConfirm={discard}
         onClose={() => setIsAsking(false)}
       />
     </>

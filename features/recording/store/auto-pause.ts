@@ -1,29 +1,43 @@
 import { sensorStateOf } from './live-run';
 import type { OpenRun } from './open-run';
 
-// Setting off is noticed only after a few fixes, and their distance belongs to the run.
-const NOTICE_DELAY_MS = 5000;
+// A turn or a stumble is over sooner than this.
+const LEAST_STANDSTILL_MS = 2000;
+// Setting off is noticed late, and later still by a phone that reports no speed.
+const NOTICE_DELAY_MS = { withSpeed: 2000, withoutSpeed: 6000 };
 
 export type AutoControl = { control: 'pause' | 'resume'; at: number };
 
 /** Makes a judge for one run, to be asked after each batch of fixes. */
 export function createAutoPause(run: OpenRun): () => AutoControl | undefined {
-  // Someone who presses Go or Resume while standing wants the clock to run.
-  let hasMoved = false;
+  let movedAt = -Infinity;
+
+  function judgeRunning(now: number): AutoControl | undefined {
+    // Someone who presses Go or Resume while standing wants the clock to run.
+    const hasMoved = movedAt > run.progress().status.switchedAt;
+    const isStanding =
+      run.progress().motion(now) === 'still' && now - movedAt >= LEAST_STANDSTILL_MS;
+    return hasMoved && isStanding ? { control: 'pause', at: now } : undefined;
+  }
+
+  function judgeAutoPaused(now: number): AutoControl | undefined {
+    // A signal too weak to show movement must not keep the rest of the run from counting.
+    const mayBeMoving = movedAt === now || sensorStateOf(run, now) === 'weak';
+    if (!mayBeMoving) return undefined;
+
+    const { switchedAt, lastFix } = run.progress().status;
+    const delayMs = lastFix?.speed ? NOTICE_DELAY_MS.withSpeed : NOTICE_DELAY_MS.withoutSpeed;
+    return { control: 'resume', at: Math.max(switchedAt, now - delayMs) };
+  }
 
   return () => {
     // The phone may be lying at home while the watch is out running.
     if (run.header.startedBy === 'watch') return undefined;
 
     const now = run.now();
-    const { pausedBy, switchedAt } = run.progress().status;
-    const motion = run.progress().motion(now);
-    hasMoved = !pausedBy && (hasMoved || motion === 'moving');
-    if (hasMoved && motion === 'still') return { control: 'pause', at: now };
-
-    // A signal too weak to show movement must not keep the rest of the run from counting.
-    const mayBeMoving = motion === 'moving' || sensorStateOf(run, now) === 'weak';
-    if (pausedBy !== 'auto-pause' || !mayBeMoving) return undefined;
-    return { control: 'resume', at: Math.max(switchedAt, now - NOTICE_DELAY_MS) };
+    if (run.progress().motion(now) === 'moving') movedAt = now;
+    const { pausedBy } = run.progress().status;
+    if (pausedBy === null) return judgeRunning(now);
+    return pausedBy === 'auto-pause' ? judgeAutoPaused(now) : undefined;
   };
 }

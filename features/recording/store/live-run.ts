@@ -5,14 +5,14 @@ import type { LiveRun, SensorState, WatchFigures } from './recorder-types';
 import { identityOf } from './run-log';
 
 const WEAK_ACCURACY_METERS = 30;
+const FAR_AHEAD_METERS = 200;
 export const SILENT_AFTER_MS = 15_000;
 
 /** What Live run shows beyond the phone's own recording. None of it is stored. */
 export type Surroundings = {
   isSensorBlocked?: boolean;
-  watchFigures?: WatchFigures;
-  /** Missing while the watch is out of reach. */
-  watchHeardAt?: number;
+  isWatchDisconnected?: boolean;
+  watch?: { figures: WatchFigures; heardAt: number };
 };
 
 export function isGoodFix({ acc }: Fix): boolean {
@@ -25,22 +25,38 @@ export function liveRunOf(run: OpenRun, surroundings: Surroundings): LiveRun {
   const progress = run.progress();
   const { pausedBy } = progress.status;
   const watch = watchStateOf(run, surroundings, now);
-  const freshFigures = watch === 'connected' ? surroundings.watchFigures : undefined;
+  const freshFigures = watch === 'connected' ? surroundings.watch?.figures : undefined;
   const pace = progress.currentPace(now) ?? freshFigures?.secondsPerKm ?? null;
 
   return {
     ...identityOf(header),
     userId: header.userId,
     pausedBy,
-    activeSeconds: progress.activeSeconds(now),
-    // When the two recordings merge, the one with more metres stands.
-    meters: Math.max(progress.meters(), surroundings.watchFigures?.meters ?? 0),
+    ...totalsOf(run, surroundings, now),
     secondsPerKm: pausedBy || pace === null ? null : Math.round(pace),
     steps: header.mode === 'indoor' && header.usesSensors ? progress.steps() : undefined,
     heartRate: freshFigures?.heartRate,
     sensor: surroundings.isSensorBlocked ? 'blocked' : sensorStateOf(run, now),
     watch,
   };
+}
+
+function totalsOf(
+  run: OpenRun,
+  { watch }: Surroundings,
+  now: number,
+): Pick<LiveRun, 'meters' | 'activeSeconds'> {
+  const progress = run.progress();
+  const own = { meters: progress.meters(), activeSeconds: progress.activeSeconds(now) };
+  if (!watch) return own;
+
+  // When the two recordings merge, the one with more metres stands.
+  const meters = Math.max(own.meters, watch.figures.meters);
+  // Two timers that are both about right would flicker if they took turns.
+  if (run.header.usesSensors && meters - own.meters < FAR_AHEAD_METERS) return { ...own, meters };
+
+  const unheardSeconds = progress.status.pausedBy ? 0 : (now - watch.heardAt) / 1000;
+  return { meters, activeSeconds: Math.floor(watch.figures.activeSeconds + unheardSeconds) };
 }
 
 export function sensorStateOf(run: OpenRun, now: number): SensorState {
@@ -56,7 +72,10 @@ export function sensorStateOf(run: OpenRun, now: number): SensorState {
 }
 
 function watchStateOf(run: OpenRun, surroundings: Surroundings, now: number): LiveRun['watch'] {
-  const { watchFigures, watchHeardAt = -Infinity } = surroundings;
-  if (now - watchHeardAt <= SILENT_AFTER_MS) return 'connected';
-  return watchFigures || run.header.startedBy === 'watch' ? 'out-of-reach' : 'none';
+  const { watch, isWatchDisconnected } = surroundings;
+  const { startedBy, startedAt } = run.header;
+  if (!watch && startedBy !== 'watch') return 'none';
+
+  const isSilent = now - (watch?.heardAt ?? startedAt) > SILENT_AFTER_MS;
+  return isWatchDisconnected || isSilent ? 'out-of-reach' : 'connected';
 }

@@ -10,6 +10,9 @@ import { replayRun, type RunProgress } from './run-progress';
 
 const HEARTBEAT_MS = 60_000;
 
+/** Waits for a write and tells the runner if it failed, so that no caller has to. */
+export type WatchWrite = (write: Promise<void>) => Promise<void>;
+
 export type Control = 'pause' | 'resume' | 'stop';
 
 /**
@@ -36,11 +39,11 @@ export type OpenRun = {
 export function openRun(
   device: Pick<Device, 'clock' | 'steps'>,
   { header, entries: storedEntries, buffer }: BufferedRun,
-  onWrite: (isStored: boolean) => void,
+  watchWrite: WatchWrite,
 ): OpenRun {
   const entries: RunEntry[] = [];
   for (const entry of storedEntries) insertEntry(entries, entry);
-  const clock = createRunClock(device.clock, { header, entries });
+  const clock = createRunClock(device.clock, header.startedAt, entries);
   let progress = replayRun({ header, entries });
   let loggedAheadMs = clock.aheadMs();
 
@@ -56,10 +59,7 @@ export function openRun(
       if (isLate) progress = replayRun({ header, entries });
       else progress.apply(entry);
     }
-    return buffer.append(added).then(
-      () => onWrite(true),
-      () => onWrite(false),
-    );
+    return watchWrite(buffer.append(added));
   }
 
   function clockEntry(): RunEntry {

@@ -20,7 +20,12 @@ export type RunCommand = {
   by: CommandOrigin;
 };
 
-export type WatchFigures = { meters: number; secondsPerKm: number | null; heartRate?: number };
+export type WatchFigures = {
+  meters: number;
+  activeSeconds: number;
+  secondsPerKm: number | null;
+  heartRate?: number;
+};
 
 /** `off` while the phone only follows a watch; `blocked` when the system refuses the sensor. */
 export type SensorState = 'good' | 'weak' | 'blocked' | 'off';
@@ -65,7 +70,6 @@ export type Recorder = {
   /** Saves the run. Its upload waits for `keep`. */
   stop(options?: CommandOptions): Promise<void>;
   keep(): Promise<void>;
-  /** Rejects if the deletion could not be stored. */
   discard(): Promise<void>;
   /** For when the runner has just given a permission that the run lacked. */
   restartSensor(): Promise<void>;

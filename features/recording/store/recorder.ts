@@ -25,7 +25,11 @@ import { createRunSession, type RunSession } from './run-session';
 
 export type { Recorder } from './recorder-types';
 
-type RecorderParts = { device: Device; sync: Sync; account: AccountService };
+type RecorderParts = {
+  device: Device;
+  sync: Pick<Sync, 'saveRecording' | 'deleteRun' | 'hold' | 'release'>;
+  account: AccountService;
+};
 
 /** Takes a run from Go to Done. It needs no screen, so it also works in a headless start. */
 export function createRecorder({ device, sync, account }: RecorderParts): Recorder {
@@ -36,16 +40,15 @@ export function createRecorder({ device, sync, account }: RecorderParts): Record
     isStorageFailing: false,
   }));
   const preferences = createRecordingPreferences(device.storage);
-  const keeper = createRunKeeper(device, sync, noteWrite);
+  const keeper = createRunKeeper(device, sync, watchWrite);
   const commands = new Mutex();
   const commandListeners: ((command: RunCommand) => void)[] = [];
   let session: RunSession | undefined;
   let finishedRun: OpenRun | undefined;
 
-  function noteWrite(isStored: boolean): void {
-    const isStorageFailing = !isStored;
-    if (store.getState().isStorageFailing !== isStorageFailing)
-      store.setState({ isStorageFailing });
+  async function watchWrite(write: Promise<void>): Promise<void> {
+    const [{ status }] = await Promise.allSettled([write]);
+    store.setState({ isStorageFailing: status === 'rejected' });
   }
 
   function onChange(live: LiveRun): void {
@@ -134,8 +137,10 @@ export function createRecorder({ device, sync, account }: RecorderParts): Record
   async function discard(): Promise<void> {
     if (!finishedRun) return;
     const run = finishedRun;
-    await sync.deleteRun(run.header.runId);
+    // The deletion is queued at once, so the upload that leaving releases never goes out.
+    const discarded = keeper.discard(run);
     leaveSummary(run);
+    await discarded;
     onCommand({ type: 'discard', run: identityOf(run.header), at: run.now(), by: 'runner' });
   }
 

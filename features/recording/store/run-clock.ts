@@ -1,6 +1,6 @@
 import type { Clock } from '@/device/clock/types';
 
-import type { RunLog } from './run-log';
+import type { RunEntry } from './run-log';
 
 // Two clocks read one after the other never agree exactly.
 const SLACK_MS = 2000;
@@ -13,12 +13,12 @@ export type RunClock = {
   place(stampedAt: number): number;
 };
 
-export function createRunClock(clock: Clock, { header, entries }: RunLog): RunClock {
+export function createRunClock(clock: Clock, startedAt: number, entries: RunEntry[]): RunClock {
   const leads = [0];
   for (const entry of entries) {
     if (entry.type === 'clock' && entry.aheadMs > aheadMs()) leads.push(entry.aheadMs);
   }
-  let last = { time: entries.at(-1)?.t ?? header.startedAt, monotonic: clock.monotonicNow() };
+  let last = { time: entries.at(-1)?.t ?? startedAt, monotonic: clock.monotonicNow() };
 
   function aheadMs(): number {
     return leads.at(-1) ?? 0;

@@ -2,7 +2,7 @@ import type { Device } from '@/device/types';
 import type { AccountView } from '@/features/account/store/account-view';
 import type { Sync } from '@/features/sync/store/sync';
 
-import { openRun, type OpenRun } from './open-run';
+import { openRun, type OpenRun, type WatchWrite } from './open-run';
 import type { RunIdentity } from './recorder-types';
 import { recoverRun } from './recover-run';
 import { createRunBuffer, readBufferedRuns } from './run-buffer';
@@ -12,7 +12,7 @@ export type RunPlan = RunIdentity & Pick<RunHeader, 'startedBy' | 'usesSensors'>
 
 /**
  * Sees that a run is always in the buffer, the upload queue or both. Nothing here rejects:
- * `onWrite` hears how storage is doing, and the run goes on in memory.
+ * `watchWrite` hears how storage is doing, and the run goes on in memory.
  */
 export type RunKeeper = {
   create(plan: RunPlan, view: AccountView): OpenRun;
@@ -20,12 +20,13 @@ export type RunKeeper = {
   reopen(view: AccountView): Promise<OpenRun | undefined>;
   /** Moves a stopped run from the buffer to the upload queue. */
   handOver(run: OpenRun): Promise<void>;
+  discard(run: OpenRun): Promise<void>;
 };
 
 export function createRunKeeper(
   device: Device,
-  sync: Sync,
-  onWrite: (isStored: boolean) => void,
+  sync: Pick<Sync, 'saveRecording' | 'deleteRun'>,
+  watchWrite: WatchWrite,
 ): RunKeeper {
   function create(plan: RunPlan, view: AccountView): OpenRun {
     const pet = view.pets.find(({ id }) => id === plan.petId) ?? view.activePet;
@@ -38,28 +39,31 @@ export function createRunKeeper(
       utcOffsetMinutes: device.clock.utcOffsetMinutes(plan.startedAt),
     };
     const buffer = createRunBuffer(device.storage, header);
-    return openRun(device, { header, entries: [], buffer }, onWrite);
+    return openRun(device, { header, entries: [], buffer }, watchWrite);
   }
 
-  async function handOver(run: OpenRun): Promise<void> {
+  async function queueAndErase(run: OpenRun): Promise<void> {
     const { userId, runId, usesSensors } = run.header;
-    try {
-      if (usesSensors) {
-        await sync.saveRecording({ userId, runId, recording: run.progress().toRecording() });
-      }
-      await run.erase();
-      onWrite(true);
-    } catch {
-      onWrite(false);
+    if (usesSensors) {
+      await sync.saveRecording({ userId, runId, recording: run.progress().toRecording() });
     }
+    await run.erase();
+  }
+
+  function handOver(run: OpenRun): Promise<void> {
+    return watchWrite(queueAndErase(run));
+  }
+
+  function discard(run: OpenRun): Promise<void> {
+    return watchWrite(sync.deleteRun(run.header.runId).finally(run.erase));
   }
 
   async function readRuns(userId: string): Promise<OpenRun[]> {
     try {
       const buffered = await readBufferedRuns(device.storage, userId);
-      return buffered.map((run) => openRun(device, run, onWrite));
-    } catch {
-      onWrite(false);
+      return buffered.map((run) => openRun(device, run, watchWrite));
+    } catch (error) {
+      console.warn('The run buffer was unreadable, and is left for the next launch.', error);
       return [];
     }
   }
@@ -79,7 +83,7 @@ export function createRunKeeper(
     return undefined;
   }
 
-  return { create, reopen, handOver };
+  return { create, reopen, handOver, discard };
 }
 
 function hasEnded(view: AccountView, runId: string): boolean {

@@ -30,10 +30,16 @@ export type RunLog = { header: RunHeader; entries: RunEntry[] };
  * that was before the end. Fixes stay in arrival order, which the distance rule judges them by.
  */
 export function insertEntry(entries: RunEntry[], entry: RunEntry): boolean {
-  const index =
-    entry.type === 'fix' ? entries.length : entries.findLastIndex(({ t }) => t <= entry.t) + 1;
+  const index = entries.findLastIndex((other) => comesBefore(other, entry)) + 1;
   entries.splice(index, 0, entry);
   return index < entries.length - 1;
+}
+
+function comesBefore(other: RunEntry, entry: RunEntry): boolean {
+  if (entry.type === 'fix') return true;
+  // A fix from the very moment of a resume is the first of the new stretch.
+  if (entry.type === 'resume' && other.type === 'fix') return other.t < entry.t;
+  return other.t <= entry.t;
 }
 
 export function identityOf({ runId, mode, startedAt, petId }: RunHeader): RunIdentity {

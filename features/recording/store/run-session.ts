@@ -41,9 +41,7 @@ export type RunSession = {
 export function createRunSession(run: OpenRun, parts: SessionParts): RunSession {
   const { device, preferences } = parts;
   const { header } = run;
-  // A watch that has only just started a run has sent no figures yet.
-  const surroundings: Surroundings =
-    header.startedBy === 'watch' ? { watchHeardAt: header.startedAt } : {};
+  const surroundings: Surroundings = {};
   const judgeAutoPause = createAutoPause(run);
   const cue = createRunCues(parts, liveRunOf(run, surroundings));
 
@@ -87,8 +85,8 @@ export function createRunSession(run: OpenRun, parts: SessionParts): RunSession 
       return stored;
     },
     receiveWatchFigures(figures) {
-      surroundings.watchHeardAt = figures ? run.now() : undefined;
-      if (figures) surroundings.watchFigures = figures;
+      surroundings.isWatchDisconnected = figures === null;
+      if (figures) surroundings.watch = { figures, heardAt: run.now() };
       show();
     },
     control: (control, { at, by = 'runner' } = {}) => apply(control, run.timeOf(control, at), by),
