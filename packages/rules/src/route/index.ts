@@ -8,8 +8,9 @@ export {
   stretchesOf,
   type Position,
 } from './geometry';
+export { WEAK_ACCURACY_METERS, type Motion } from './motion';
 export { factsOfRecording } from './recording-facts';
 export { fastestSplit, splitsOf, type Split } from './splits';
 export type { RunTotals } from './timeline';
-export { createTrack, type Motion, type Track } from './track';
+export { createTrack, type Track } from './track';
 export { trimRecording } from './trim';

@@ -1,71 +1,116 @@
 import type { Fix, RoutePoint } from '../types';
-import { metersBetween, roundFix, secondsBetween, speedBetween } from './geometry';
+import { roundFix } from './geometry';
+import { createJumpFilter } from './jumps';
+import { createLine } from './line';
+import { createMotionSensor, type Motion } from './motion';
+import { createReader, type Reading } from './readings';
+import { createRideDetector } from './rides';
+import { createSpeedGate } from './speed-gate';
 
-export type Motion = 'moving' | 'still' | 'unknown';
+const WORST_ACCURACY_METERS = 50;
 
 /** A run's route and distance, built up from raw fixes. Times are epoch milliseconds. */
 export type Track = {
   addFixes(fixes: Fix[]): void;
   pause(t: number): void;
   resume(t: number): void;
-  /** The length of `route()`, rounded to the metre. */
+  /** The length of `route()`, rounded to the metre. It steps back when a ride is recognised. */
   meters(): number;
   route(): RoutePoint[];
   /** Distance that was left out because it was covered in a vehicle. */
   rideMeters(): number;
-  /** Seconds per kilometre just now, or null when standing, paused or without a signal. */
+  /** Seconds per kilometre just now, or null when standing, paused, riding or without a signal. */
   currentPace(now: number): number | null;
+  /** Follows the runner through pauses too. A weak signal, or none, gives `unknown`. */
   motion(now: number): Motion;
 };
 
+/** Each fix passes the rules in the order of docs/distance.md, at a cost that does not grow. */
 export function createTrack(startedAtMs: number): Track {
-  const points: RoutePoint[] = [];
-  const pauses: { from: number; to: number }[] = [];
-  let recent: Fix[] = [];
-  let meters = 0;
+  const filterJumps = createJumpFilter();
+  const read = createReader();
+  const sensor = createMotionSensor();
+  const rides = createRideDetector();
+  const gate = createSpeedGate();
+  const line = createLine();
+  // The time before the start is a pause like any other: the fix after it starts a stretch.
+  const pausesAhead = [{ from: -Infinity, to: startedAtMs }];
+  let newestFixAt = -Infinity;
+  let sinceRide: Reading[] = [];
 
-  function addFix(fix: Fix): void {
-    if (fix.t < startedAtMs || fix.t <= (recent.at(-1)?.t ?? -Infinity)) return;
-    recent = [...recent.slice(-5), fix];
-    if (pauses.some(({ from, to }) => fix.t > from && fix.t < to)) return;
-
-    const point = { lat: fix.lat, lng: fix.lng, t: fix.t, acc: fix.acc };
-    const last = points.at(-1);
-    if (!last) points.push(point);
-    else if (pauses.some(({ from }) => from >= last.t && from < fix.t)) {
-      points.push({ ...point, startsStretch: true });
-    } else if (speedBetween(last, fix) <= 12) {
-      meters += metersBetween(last, fix);
-      points.push(point);
+  function addFixes(fixes: Fix[]): void {
+    const usable = fixes.filter(isUsable).map(roundFix);
+    for (const fix of usable.sort((a, b) => a.t - b.t)) {
+      if (fix.t < startedAtMs || fix.t <= newestFixAt) continue;
+      newestFixAt = fix.t;
+      filterJumps(fix).map(read).forEach(addReading);
     }
   }
 
-  function speedAt(now: number): number | undefined {
-    const first = recent[0];
-    const last = recent.at(-1);
-    if (!first || !last || first === last || secondsBetween(last, { t: now }) > 10) return;
-    return speedBetween(first, last);
+  function addReading(reading: Reading): void {
+    sensor.add(reading);
+    while (pausesAhead[1] && pausesAhead[1].from < reading.t) pausesAhead.shift();
+
+    const [pause] = pausesAhead;
+    if (!pause || reading.t <= pause.from) {
+      addActiveReading(reading);
+    } else if (reading.t >= pause.to) {
+      pausesAhead.shift();
+      rides.skipAhead();
+      addActiveReading({ ...reading, startsStretch: true });
+    }
+  }
+
+  function addActiveReading(reading: Reading): void {
+    rides.add(reading);
+    const ride = rides.currentRide();
+    if (ride) {
+      line.takeBackTo(ride.from);
+      gate.takeBackTo(ride.from);
+      sinceRide = [...sinceRide, reading].filter(({ t }) => t >= ride.until);
+      return;
+    }
+
+    const [alighting, ...onFoot] = sinceRide;
+    sinceRide = [];
+    if (alighting) [{ ...alighting, startsStretch: true }, ...onFoot].forEach(draw);
+    draw(reading);
+  }
+
+  function draw(reading: Reading): void {
+    gate.pass(reading).forEach(line.add);
+  }
+
+  function openPause(): { to: number } | undefined {
+    const last = pausesAhead.at(-1);
+    return last?.to === Infinity ? last : undefined;
   }
 
   return {
-    addFixes: (fixes) =>
-      fixes
-        .filter((fix) => fix.acc > 0 && fix.acc <= 50 && !fix.mocked)
-        .map(roundFix)
-        .forEach(addFix),
-    pause: (t) => pauses.push({ from: t, to: Infinity }),
-    resume: (t) => Object.assign(pauses.at(-1) ?? {}, { to: t }),
-    meters: () => Math.round(meters),
-    route: () => [...points],
-    rideMeters: () => 0,
+    addFixes,
+    pause(t) {
+      if (openPause()) return;
+      pausesAhead.push({ from: t, to: Infinity });
+      line.takeBackTo(t);
+      gate.takeBackTo(t);
+    },
+    resume(t) {
+      const pause = openPause();
+      if (pause) pause.to = t;
+    },
+    meters: () => Math.round(line.meters()),
+    route: line.points,
+    rideMeters: () => Math.round(rides.rideMeters()),
     currentPace(now) {
-      const speed = speedAt(now) ?? 0;
-      return speed < 0.5 ? null : 1000 / speed;
+      const speed = openPause() || rides.currentRide() ? 0 : sensor.speed(now);
+      return speed > 0 ? 1000 / speed : null;
     },
-    motion(now) {
-      const speed = speedAt(now);
-      if (speed === undefined) return 'unknown';
-      return speed < 0.5 ? 'still' : 'moving';
-    },
+    motion: sensor.motion,
   };
+}
+
+/** Android gives an unknown accuracy as 0 and iOS as a negative number. `NaN` fails every test. */
+function isUsable({ lat, lng, t, acc, mocked }: Fix): boolean {
+  const isOnEarth = Math.abs(lat) <= 90 && Math.abs(lng) <= 180;
+  return !mocked && isOnEarth && Number.isFinite(t) && acc > 0 && acc <= WORST_ACCURACY_METERS;
 }
