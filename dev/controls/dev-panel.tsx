@@ -10,6 +10,7 @@ import type { TimeFlow } from '../time-flow';
 import { HealthControls } from './health-controls';
 import { LocationControls } from './location-controls';
 import { PhoneControls } from './phone-controls';
+import { SpeechControls } from './speech-controls';
 import { StepsControls } from './steps-controls';
 import { WatchLinkControls } from './watch-link-controls';
 
@@ -31,6 +32,7 @@ export function DevPanel({ standIns, timeFlow }: DevPanelProps): ReactElement {
       <StepsControls standIns={standIns} />
       <HealthControls standIns={standIns} />
       <WatchLinkControls standIns={standIns} />
+      <SpeechControls standIns={standIns} />
     </ScrollView>
   );
 }

@@ -1,7 +1,10 @@
 import { ApiError, type UserApi } from '@kilopaw/api-client';
 
-/** Deletes the account on the server. Resolves only once it is known to be gone. */
-export async function eraseAccount(api: UserApi): Promise<void> {
+import type { Storage } from '@/device/storage/types';
+import { userKey } from '@/features/auth/store/user-key';
+
+/** Resolves only once the account is known to be gone. */
+export async function eraseOnServer(api: UserApi): Promise<void> {
   try {
     await api.deleteMe();
   } catch (error) {
@@ -9,6 +12,20 @@ export async function eraseAccount(api: UserApi): Promise<void> {
     if (statusOf(error) === 0 && (await areTokensRefused(api))) return;
     throw error;
   }
+}
+
+/** Leaves only the account's random id, so that a run still on a watch is not stored later. */
+export async function eraseOnPhone(storage: Storage, userId: string): Promise<void> {
+  await storage.remove(await storage.keysStartingWith(userKey(userId, '')));
+  await storage.set(erasedKey(userId), 'true');
+}
+
+export async function wasErased(storage: Storage, userId: string): Promise<boolean> {
+  return (await storage.get(erasedKey(userId))) !== null;
+}
+
+function erasedKey(userId: string): string {
+  return `erased/${userId}`;
 }
 
 async function areTokensRefused(api: UserApi): Promise<boolean> {

@@ -17,6 +17,8 @@ export type Queue = {
   load(): Promise<void>;
   /** An id is queued once. If storage fails, this rejects and the changes wait in memory. */
   add(newChanges: NewChange[]): Promise<void>;
+  /** Tries again to store what waits in memory. */
+  save(): Promise<void>;
   setFailure(id: string, failure: string | undefined): Promise<void>;
   remove(ids: string[]): Promise<void>;
   readRoute(id: string): Promise<RoutePoint[] | undefined>;
@@ -58,7 +60,7 @@ export function createQueue(storage: Storage, userId: string): Queue {
       if (route) unstoredRoutes.set(id, route);
     }
     store.setState({ changes: [...byId.values()] });
-    await storageLock.runExclusive(writeUnstored);
+    await save();
   }
 
   async function setFailure(id: string, failure: string | undefined): Promise<void> {
@@ -66,7 +68,11 @@ export function createQueue(storage: Storage, userId: string): Queue {
       changes: changes().map((change) => (change.id === id ? { ...change, failure } : change)),
     });
     unstoredIds.add(id);
-    await storageLock.runExclusive(writeUnstored);
+    await save();
+  }
+
+  function save(): Promise<void> {
+    return storageLock.runExclusive(writeUnstored);
   }
 
   async function writeUnstored(): Promise<void> {
@@ -106,6 +112,7 @@ export function createQueue(storage: Storage, userId: string): Queue {
     store,
     load: () => storageLock.runExclusive(load),
     add,
+    save,
     setFailure,
     remove,
     readRoute: (id) => storageLock.runExclusive(() => readRoute(id)),

@@ -5,10 +5,9 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Device } from '@/device/types';
 import type { Auth, AuthState } from '@/features/auth/store/auth';
-import { userKey } from '@/features/auth/store/user-key';
 
 import { uploadsIn, type Change } from './changes';
-import { eraseAccount } from './erase-account';
+import { eraseOnPhone, eraseOnServer, wasErased } from './erase-account';
 import type { NewChange } from './queue';
 import { loadRoute, uploadsFor, type RunRecording } from './uploads';
 import { createUserSync, NOTHING_SYNCED, type SyncState, type UserSync } from './user-sync';
@@ -96,6 +95,8 @@ export function createSync({ device, api, auth, queryClient }: SyncOptions): Syn
   }
 
   async function saveRecordings(userId: string, recordings: RunRecording[]): Promise<void> {
+    if (userId !== current?.userId && (await wasErased(device.storage, userId))) return;
+
     const owner = userWithId(userId);
     await owner.ready;
     await enqueue(owner, uploadsFor(recordings, owner.store.getState().account));
@@ -130,10 +131,10 @@ export function createSync({ device, api, auth, queryClient }: SyncOptions): Syn
 
   async function deleteAccount(): Promise<void> {
     const user = currentUser();
-    await eraseAccount(user.api);
+    await eraseOnServer(user.api);
     await auth.forget();
     users.delete(user.userId);
-    await device.storage.remove(await device.storage.keysStartingWith(userKey(user.userId, '')));
+    await eraseOnPhone(device.storage, user.userId);
   }
 
   auth.store.subscribe(followAuth);

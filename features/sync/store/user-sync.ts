@@ -97,6 +97,7 @@ export function createUserSync({
   async function sendAndFetch(): Promise<void> {
     await ready;
     if (!isQueueLoaded) await loadQueue().catch(console.warn);
+    await queue.save().catch(noteStorageFailure);
     try {
       await sender.sendWaiting();
     } catch (error) {
