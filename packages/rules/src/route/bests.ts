@@ -11,7 +11,7 @@ export const BESTS: Record<BestDistance, { name: string; meters: number }> = {
   '1k': { name: '1K', meters: 1_000 },
   '5k': { name: '5K', meters: 5_000 },
   '10k': { name: '10K', meters: 10_000 },
-  half: { name: 'Half marathon', meters: 21_097 },
+  half: { name: 'Half', meters: 21_097 },
   marathon: { name: 'Marathon', meters: 42_195 },
 };
 

@@ -1,0 +1,48 @@
+import type { Run, Units } from '@kilopaw/rules';
+import { useNavigation } from '@react-navigation/native';
+import Trophy from 'lucide-react-native/icons/trophy';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+
+import { Section } from '@/components/ui/section';
+import { Text } from '@/components/ui/text';
+import { Radius, Space } from '@/constants/theme';
+import { useTheme } from '@/hooks/use-theme';
+
+import { personalBests } from '../store/personal-bests';
+
+export function BestsGrid({ runs, units }: { runs: Run[]; units: Units }): ReactElement {
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+
+  return (
+    <Section icon={Trophy} title="Personal bests">
+      <View style={styles.grid}>
+        {personalBests(runs, units).map(({ name, figure, runId }) => (
+          <TouchableRipple
+            key={name}
+            borderless
+            role="button"
+            aria-label={`Personal best, ${name}, ${figure}`}
+            onPress={() => navigation.navigate('RunDetail', { runId })}
+            style={[styles.best, { backgroundColor: colors.surfaceRaised }]}
+          >
+            <View style={styles.words}>
+              <Text variant="tag" color="textMuted">
+                {name}
+              </Text>
+              <Text variant="figureSmall">{figure}</Text>
+            </View>
+          </TouchableRipple>
+        ))}
+      </View>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: Space.sm },
+  best: { flexGrow: 1, minWidth: '31%', borderRadius: Radius.card },
+  words: { alignItems: 'center', padding: Space.sm, gap: Space.xxs },
+});

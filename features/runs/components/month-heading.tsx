@@ -1,0 +1,30 @@
+import { formatCountOf, formatDistance, type Units } from '@kilopaw/rules';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/ui/text';
+import { Space } from '@/constants/theme';
+
+import type { RunMonth } from '../store/run-months';
+import { Spread } from './spread';
+
+type MonthHeadingProps = { month: Omit<RunMonth<unknown>, 'data'>; units: Units };
+
+export function MonthHeading({ month, units }: MonthHeadingProps): ReactElement {
+  return (
+    <View style={styles.heading}>
+      <Spread>
+        <Text variant="label" role="heading">
+          {month.name}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          {formatCountOf(month.runCount, 'run')} · {formatDistance(month.meters, units)}
+        </Text>
+      </Spread>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingHorizontal: Space.xs, paddingTop: Space.xl, paddingBottom: Space.sm },
+});

@@ -1,0 +1,39 @@
+import type { Run } from '@kilopaw/rules';
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native-paper';
+
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { useUnits } from '@/features/account/hooks/use-account';
+
+import { useRunRoute } from '../hooks/use-run-route';
+import { RouteFrame } from './route-frame';
+import { RouteLine } from './route-line';
+import { Splits } from './splits';
+
+const ROUTE_HEIGHT = 240;
+
+/** A run's route, loaded on demand. Nothing for a run that has none. */
+export function RunRoute({ run }: { run: Run }): ReactElement | null {
+  const { data: route, error, refetch } = useRunRoute(run);
+  if (!run.hasRoute) return null;
+  if (route) return <RouteLine route={route} height={ROUTE_HEIGHT} />;
+
+  return (
+    <RouteFrame height={ROUTE_HEIGHT}>
+      {error ? (
+        <EmptyState title="The route did not load" message={error.message}>
+          <Button compact variant="secondary" label="Try again" onPress={() => void refetch()} />
+        </EmptyState>
+      ) : (
+        <ActivityIndicator aria-label="Loading the route" />
+      )}
+    </RouteFrame>
+  );
+}
+
+/** A run's splits, once its route has loaded. */
+export function RunSplits({ run }: { run: Run }): ReactElement {
+  const { data: route } = useRunRoute(run);
+  return <Splits run={run} route={route} units={useUnits()} />;
+}
