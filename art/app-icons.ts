@@ -5,7 +5,7 @@ import { FIGURES } from './pet/figures';
 import { headFrame, petFrame } from './pet/frame';
 import { STANDING } from './pet/motions';
 import { center, draw, enlarge, fill, outline, paint, trim, type Picture } from './picture';
-import { WATCHOS_CATALOGUE, WEAR_DRAWABLES } from './watch-files';
+import { WEAR_DRAWABLES } from './watch-files';
 
 const BACKGROUND = '#ffd772';
 const WHITE = '#ffffff';
@@ -40,16 +40,15 @@ export function appIcons(): ArtImage[] {
   const face = outline(paint(head, palette), OUTLINE);
   const stencil = stencilOf(head);
   const cub = trim(paint(petFrame(FIGURES[1], STANDING), palette));
-  const icon = center(enlarge(face, 26), fill(ICON_SIZE, ICON_SIZE, BACKGROUND));
+  const icon = center(enlarge(face, 24), fill(ICON_SIZE, ICON_SIZE, BACKGROUND));
   // Android may mask all but the middle 61% of an adaptive icon, hence the smaller face there.
   return [
     { path: 'assets/app/icon.png', picture: icon },
-    { path: 'assets/app/adaptive-icon.png', picture: onClear(face, 17, ICON_SIZE) },
-    { path: 'assets/app/monochrome-icon.png', picture: onClear(stencil, 17, ICON_SIZE) },
-    { path: 'assets/app/splash-icon.png', picture: onClear(cub, 16, ICON_SIZE) },
-    { path: `${WATCHOS_CATALOGUE}/AppIcon.appiconset/icon.png`, picture: icon },
-    wearDrawable('ic_launcher_foreground', onClear(face, 7, WEAR_ICON_SIZE)),
-    wearDrawable('ic_launcher_monochrome', onClear(stencil, 7, WEAR_ICON_SIZE)),
+    { path: 'assets/app/adaptive-icon.png', picture: onClear(face, 15, ICON_SIZE) },
+    { path: 'assets/app/monochrome-icon.png', picture: onClear(stencil, 15, ICON_SIZE) },
+    { path: 'assets/app/splash-icon.png', picture: onClear(cub, 12, ICON_SIZE) },
+    wearDrawable('ic_launcher_foreground', onClear(face, 6, WEAR_ICON_SIZE)),
+    wearDrawable('ic_launcher_monochrome', onClear(stencil, 6, WEAR_ICON_SIZE)),
     wearDrawable('ic_paw', enlarge(draw(PAW, { o: WHITE }), 6)),
   ];
 }

@@ -4,7 +4,7 @@ import type { ArtFile } from './art-file';
 import type { PetLayer } from './pet/layers';
 import { sheet } from './picture';
 
-export const WATCHOS_CATALOGUE = 'targets/watch/Assets.xcassets';
+const WATCHOS_CATALOGUE = 'targets/watch/Assets.xcassets';
 export const WEAR_DRAWABLES = 'wear/src/main/res/drawable-nodpi';
 
 export function watchFiles(layers: PetLayer[]): ArtFile[] {

@@ -13,7 +13,6 @@ import { useSyncStatus } from '@/features/sync/hooks/use-sync-status';
 
 import type { Adoption } from '../hooks/use-adoption';
 import { useCycles } from '../hooks/use-cycles';
-import { useIsKeyboardOpen } from '../hooks/use-is-keyboard-open';
 import { IDLE_CYCLES_PER_SECOND } from '../sprite/sheet-layout';
 import { Basket, BASKET_DESCRIPTION } from './basket';
 import { CoatOdds } from './coat-odds';
@@ -25,29 +24,18 @@ type AdoptionFormProps = { adoption: Adoption; onBack: () => void };
 
 export function AdoptionForm({ adoption, onBack }: AdoptionFormProps): ReactElement {
   const window = useWindowDimensions();
-  const isKeyboardOpen = useIsKeyboardOpen();
   const peeks = useCycles(IDLE_CYCLES_PER_SECOND);
 
   return (
     <Screen
-      footer={
-        <>
-          {!adoption.isAdopting && !isKeyboardOpen && <Obstacle failure={adoption.failure} />}
-          <Button label="Adopt" loading={adoption.isAdopting} onPress={adoption.adopt} />
-        </>
-      }
+      footer={<Button label="Adopt" loading={adoption.isAdopting} onPress={adoption.adopt} />}
     >
       {adoption.isFirstPet ? (
         <FirstPetHeader />
       ) : (
         <ScreenHeader title="Adopt another cub" onBack={onBack} />
       )}
-      {/* On a small phone the keyboard leaves room for the field and the button alone. */}
-      {!isKeyboardOpen && (
-        <Stage label={BASKET_DESCRIPTION} maxHeight={window.height * STAGE_SHARE_OF_HEIGHT}>
-          <Basket motion="peek" cycles={peeks} />
-        </Stage>
-      )}
+      {/* First, so that the keyboard cannot cover it on a small phone. */}
       <TextField
         label="Name"
         placeholder="What will you call your cub?"
@@ -60,6 +48,10 @@ export function AdoptionForm({ adoption, onBack }: AdoptionFormProps): ReactElem
         enterKeyHint="done"
         onChangeText={adoption.setName}
       />
+      <Obstacle failure={adoption.failure} />
+      <Stage label={BASKET_DESCRIPTION} maxHeight={window.height * STAGE_SHARE_OF_HEIGHT}>
+        <Basket motion="peek" cycles={peeks} />
+      </Stage>
       <CoatOdds />
     </Screen>
   );
