@@ -27,12 +27,7 @@ export async function createThrowAwayDatabase(): Promise<ThrowAwayDatabase> {
   const name = `kilopaw_test_${randomBytes(6).toString('hex')}`;
   const url = withDatabase(devDatabaseUrl(), name);
   await createDatabase(url);
-  return {
-    url,
-    async drop() {
-      await runSql(withDatabase(url, 'postgres'), `drop database ${name} with (force)`);
-    },
-  };
+  return { url, drop: () => runSqlOnServer(url, `drop database ${name} with (force)`) };
 }
 
 export async function withConnection<Result>(
@@ -57,11 +52,15 @@ export async function runSql<Row extends QueryResultRow>(
   return result.rows;
 }
 
+/** For statements about a database, which cannot run inside it. */
+export async function runSqlOnServer(url: string, sql: string): Promise<void> {
+  await runSql(withDatabase(url, 'postgres'), sql);
+}
+
 async function createDatabase(url: string): Promise<void> {
   const name = escapeIdentifier(decodeURIComponent(new URL(url).pathname.slice(1)));
   try {
-    const sql = `create database ${name} template template0 encoding 'UTF8'`;
-    await runSql(withDatabase(url, 'postgres'), sql);
+    await runSqlOnServer(url, `create database ${name} template template0 encoding 'UTF8'`);
   } catch (error) {
     throw unusable(url, error);
   }

@@ -25,7 +25,7 @@ async function runInBrowser(): Promise<void> {
 
   Sign in as "New runner" or "Seasoned runner". Ctrl-C stops everything.
 `);
-  await runExpo(`start dev --web --port ${appPort()}`, {
+  await runExpo(`expo start dev --web --port ${appPort()}`, {
     EXPO_OFFLINE: '1',
     BROWSER: 'none',
     EXPO_PUBLIC_API_URL: backend.url,
@@ -36,9 +36,14 @@ async function runOnPhone(platform: 'ios' | 'android'): Promise<void> {
   const backend = await startDevBackend(process.env.DEV_HOST || localNetworkAddress());
   console.log(`
   The backend is at ${backend.url}
-  It and its test logins are open to everyone on this network. Ctrl-C stops everything.
+  It and its test logins are open to everyone on this network.
+
+  Once the build is installed, scan the QR code with the phone. Ctrl-C stops everything.
 `);
-  await runExpo(`run:${platform} dev --port ${appPort()} --device`, {
+  // The root project has the plugins and native code, and dev/ has the JavaScript to serve.
+  const build = `expo run:${platform} --no-bundler --device`;
+  const serve = `expo start dev --dev-client --scheme kilopaw --port ${appPort()}`;
+  await runExpo(`${build} && ${serve}`, {
     EXPO_PUBLIC_REAL_DEVICE: '1',
     EXPO_PUBLIC_API_URL: backend.url,
   }).finally(backend.close);
@@ -46,7 +51,7 @@ async function runOnPhone(platform: 'ios' | 'android'): Promise<void> {
 
 async function runExpo(command: string, env: Record<string, string>): Promise<void> {
   // `raw` leaves the terminal to Expo, for its prompts and keys.
-  const { result } = concurrently([{ command: `expo ${command}`, env }], {
+  const { result } = concurrently([{ command, env }], {
     cwd: REPOSITORY_ROOT,
     raw: true,
   });

@@ -1,6 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
 
-import { createApi, type Session, type UserApi } from '@kilopaw/api-client';
+import { createApi, type Api, type Session, type UserApi } from '@kilopaw/api-client';
 
 export const APP_REDIRECT_URI = 'kilopaw://signed-in';
 
@@ -11,23 +11,13 @@ export type SignedInRunner = { session: Session; api: UserApi };
 
 /** Signs in as a phone would, with the browser's part done by `fetch`. */
 export async function signInByName(apiUrl: string, name: string): Promise<SignedInRunner> {
-  let stored: Session | null = null;
-  const api = createApi({
-    baseUrl: apiUrl,
-    fetch,
-    tokens: {
-      read: async () => stored,
-      async write(session) {
-        stored = session;
-      },
-    },
-    onSessionExpired() {
-      stored = null;
-    },
-  });
-  const session = await api.createSession(await obtainGrant(apiUrl, name));
-  stored = session;
-  return { session, api: api.asUser(session.userId) };
+  const grant = await obtainGrant(apiUrl, name);
+  const session = await apiHolding(apiUrl, null).createSession(grant);
+  return { session, api: connectAs(apiUrl, session) };
+}
+
+export function connectAs(apiUrl: string, session: Session): UserApi {
+  return apiHolding(apiUrl, session).asUser(session.userId);
 }
 
 /** The one-time code and its verifier, which `POST /auth/session` trades for tokens. */
@@ -72,4 +62,21 @@ export async function follow(
 
   const cookies = response.headers.getSetCookie().map((cookie) => cookie.split(';')[0]);
   return { location: new URL(location, url), cookie: cookies.join('; ') };
+}
+
+function apiHolding(apiUrl: string, firstSession: Session | null): Api {
+  let stored = firstSession;
+  return createApi({
+    baseUrl: apiUrl,
+    fetch,
+    tokens: {
+      read: async () => stored,
+      async write(session) {
+        stored = session;
+      },
+    },
+    onSessionExpired() {
+      stored = null;
+    },
+  });
 }

@@ -18,6 +18,7 @@ export function connectDatabase(
 ): Database {
   const pool = new Pool({
     connectionString: settings.DATABASE_URL,
+    application_name: 'kilopaw',
     max: settings.DATABASE_POOL_SIZE,
     keepAlive: true,
     keepAliveInitialDelayMillis: STALL_LIMIT_MS,

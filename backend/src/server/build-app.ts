@@ -47,6 +47,10 @@ export async function buildApp(
   app.addHook('onRequest', async (_request, reply) => {
     reply.header('cache-control', 'no-store');
   });
+  // A kept-alive connection that was busy when shutdown began would otherwise hold it up.
+  app.addHook('onResponse', async () => {
+    if (!app.server.listening) app.server.closeIdleConnections();
+  });
   identifyCallers(app);
   await limitRates(app, settings);
 

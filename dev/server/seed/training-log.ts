@@ -4,7 +4,7 @@ import { addMinutes, addSeconds, startOfDay, subDays } from 'date-fns';
 
 import { generateLoop } from './courses';
 
-export const HISTORY_DAYS = 119;
+export const HISTORY_DAYS = 100;
 
 const SEED = 11;
 const HOLIDAY = { fromDaysAgo: 75, toDaysAgo: 68 };
@@ -33,7 +33,13 @@ const USUAL_WEEK: Record<number, Outing[]> = {
 
 /** By days ago. */
 const OCCASIONS: Record<number, Outing> = {
-  119: { kind: 'phone', hour: 17, km: 3.1, secondsPerKm: 395, title: 'First lap together' },
+  [HISTORY_DAYS]: {
+    kind: 'phone',
+    hour: 17,
+    km: 3.1,
+    secondsPerKm: 395,
+    title: 'First lap together',
+  },
   90: { kind: 'phone', hour: 5, km: 7, secondsPerKm: 340, title: 'Sunrise on the hill' },
   45: { kind: 'phone', hour: 9, km: 16, secondsPerKm: 355, title: 'Last long one' },
   31: { kind: 'watch', hour: 9, km: 21.2, secondsPerKm: 322, title: 'Half marathon' },
@@ -45,7 +51,7 @@ const OCCASIONS: Record<number, Outing> = {
   1: { kind: 'phone', hour: 7, km: 8.3, secondsPerKm: 332, title: 'Along the canal' },
 };
 
-/** Four months of running up to yesterday, oldest first, in this computer's time zone. */
+/** Over three months of running up to yesterday, oldest first, in this computer's time zone. */
 export function generateTrainingLog(today: Date): LoggedRun[] {
   const random = seededRandom(SEED);
   const log: LoggedRun[] = [];
