@@ -54,7 +54,7 @@ function drawMeadow(): Picture {
     fillBelow('g', 10, { waves: 5, swell: 1 }),
     stand(grid(wayside.BUTTERCUPS), ...scatter(9, 7, 9)),
     stand(grid(tree.PINE), [-114, 10], [-100, 8], [118, 9]),
-    stand(grid(tree.OAK), [46, 8]),
+    stand(grid(tree.OAK), [44, 8]),
     stand(grid(tree.BUSH), [-60, 8], [60, 7], [128, 7]),
     stand(grid(wayside.FENCE), [-40, 7]),
     stand(grid(wayside.BENCH), [88, 7]),

@@ -94,7 +94,7 @@ const SHADES: Record<Daylight, Record<Material, string>> = {
 const WEATHERED: Record<WeatherCode, Partial<Record<Material, string>>> = {
   'weather-rain': {
     sky: '#c5d5de #b3c5d6 #9fb3cb #8da1bf #7e90b3 #7282a7',
-    cloud: '#c9d4e3 #75839f',
+    cloud: '#b4c1d6 #97a5c2',
     snow: '#e4ebf5 #b3c1dc',
     mountain: '#a9bccf #8fa3c6 #7889b3',
     farWood: '#88b5a2 #66999a #55838f',
@@ -104,13 +104,11 @@ const WEATHERED: Record<WeatherCode, Partial<Record<Material, string>>> = {
     path: '#c9d3d9 #cfb996 #ad957d',
   },
   'weather-snow': {
-    sky: '#dbe6f5 #c8d8f0 #b3c8ea #a1b7e2 #91a7da #8498d1',
-    cloud: '#eef3fc #c5d2ec',
     farWood: '#eef4fd #c9dbea #6f96a6',
-    water: '#f4fbff #b4d6ee #98bfdf',
+    water: '#f4fbff #9ccbec #82b2dd',
     grass: '#ffffff #eef4fd #d8e4f7 #b3c5e6',
     leaves: '#ffffff #dfeaf8 #5c8f88 #416c70',
-    path: '#dde3f3 #cad2ea #aeb8db',
+    path: '#e3e6f3 #c9bfc9 #a9a0b8',
     petals: '#ffffff #eef4fd #eef4fd #e8605a',
   },
   'weather-leaves': {
@@ -123,8 +121,8 @@ const WEATHERED: Record<WeatherCode, Partial<Record<Material, string>>> = {
 const TINTS: Record<Daylight, string> = {
   dawn: '#ffe9e6',
   day: '#ffffff',
-  dusk: '#f5c3b8',
-  night: '#8088bd',
+  dusk: '#f7cbd3',
+  night: '#8a93cf',
 };
 
 export function landscapePalette(daylight: Daylight, weather?: WeatherCode): Palette {

@@ -42,7 +42,7 @@ function lightsOf(daylight: Daylight): Layer[] {
     case 'dawn':
       return stand(grid(SUN), [-14, 42]);
     case 'day':
-      return stand(grid(SUN), [-9, 57]);
+      return stand(grid(SUN), [-11, 52]);
     case 'dusk':
       return stand(grid(SUN), [-15, 38]);
     case 'night':
@@ -50,7 +50,7 @@ function lightsOf(daylight: Daylight): Layer[] {
         ...stand(grid('O'), ...scatter(110, 38, GROUND_LINE)),
         ...stand(grid('o'), ...scatter(37, 46, GROUND_LINE)),
         ...stand(grid(STAR), ...scatter(23, 48, GROUND_LINE)),
-        ...stand(grid(MOON), [-9, 58]),
+        ...stand(grid(MOON), [-11, 53]),
       ];
   }
 }
