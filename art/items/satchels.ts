@@ -99,7 +99,7 @@ export const SATCHELS: Record<ItemCodeOf<'satchel'>, WornItemArt> = {
       x: '#a82a48',
       X: '#701f42',
       w: '#ffffff',
-      v: '#cdd3ea',
+      v: '#a9b3d9',
       s: '#34406e',
       S: '#2a2b52',
       y: '#ffd45c',
@@ -108,11 +108,11 @@ export const SATCHELS: Record<ItemCodeOf<'satchel'>, WornItemArt> = {
     worn: `
       ...xxxx...
       .++++++++.
-      ++vwwwwv+o
-      +owvwwvwox
-      oowwbbwwox
+      +++++++++o
+      XXvwwwwvXX
+      oowvwwvwox
+      oowwvvwwox
       oowwwwwwox
-      ooxxxxxxox
       .xxxxxxxx.
     `,
     icon: `

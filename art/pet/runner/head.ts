@@ -12,14 +12,14 @@ const SKULL = `
   ......++++ooooovwoooooo...
   .....+++oooooooowooooooo..
   .....+ooooowwooooooowwoo..
-  .....oooooooooooooooooooo.
-  ....ooooooooooooooooooooo.
-  .oooooooooooooooooooooooo.
+  .....ooooooooooooooooooooo
+  ....oooooooooooooooooooooo
+  .ooooooooooooooooooooooooo
   ..xooooooooooooowwwooooooo
-  ...xxooowwwwwwwwwwwwwwwww.
+  ...xxooowwwwwwwwwwwwwwwwww
   ....xxowwwwwwwwwwwwwwwwww.
   ...xxxxwwwwwwwwwwwwwwwwwv.
-  .....xxvwwwwwwwwwwwwwwwv..
+  .....xxvwwwwwwwwwwwwwwvv..
   .......vvvwwwwwwwwwwwvv...
   ..........vvvwwwwwwvv.....
   .............vvvvvv.......
@@ -64,12 +64,12 @@ const EXPRESSIONS = `
   .......#.......  .......#.......  ...............  ...............
   .....#...#.....  .....#...#.....  .....#####.....  .....#####.....
   ......###......  ......###......  .....#rrr#.....  .....#rrr#.....
-  ...............  ...............  ......rrr......  ......rrr......
+  ...............  ...............  ......###......  ......###......
 `;
 
 export const head: Head = {
   skull: part({ x: 27, y: 7 }, SKULL),
   ears: poses(EAR_POSES, { x: 24, y: 5 }, EARS),
   faces: poses(FACES, { x: 36, y: 19 }, EXPRESSIONS),
-  flowerCenter: { x: 31, y: 16 },
+  flowerCenter: { x: 30, y: 15 },
 };
