@@ -22,6 +22,15 @@ describe('the watch section of Profile', () => {
     expect(screen.getByText('Connected')).toBeOnTheScreen();
   });
 
+  it('lets the runner keep the watch out of phone runs', async () => {
+    const { watchLink } = await openProfile();
+    await meanwhile(watchLink.connect);
+
+    await press(/Join phone runs/, 'switch');
+
+    expect(screen.getByRole('switch', { name: /Join phone runs/ })).not.toBeChecked();
+  });
+
   it('asks for an update when a run comes from a newer watch app', async () => {
     const { watchLink } = await openProfile();
 

@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import WatchIcon from 'lucide-react-native/icons/watch';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
@@ -7,10 +8,11 @@ import { Card } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
 import { Row } from '@/components/ui/row';
 import { Section } from '@/components/ui/section';
+import { SwitchRow } from '@/components/ui/switch-row';
 import type { WatchConnection } from '@/device/watch-link/types';
 
 import { useWatch } from '../hooks/use-watch';
-import type { InboxProblem } from '../store/watch-state';
+import { hasWatchApp, type InboxProblem } from '../store/watch-state';
 
 const CONNECTION_ROWS: Record<WatchConnection, { label: string; description: string }> = {
   unpaired: {
@@ -39,7 +41,9 @@ const PROBLEM_MESSAGES: Record<InboxProblem, string> = {
 
 export function WatchSection(): ReactElement {
   const watch = useWatch();
-  const { connection, inboxProblem } = useStore(watch.store);
+  const state = useStore(watch.store);
+  const { connection, inboxProblem, joinsPhoneRuns } = state;
+  const choose = useMutation({ mutationFn: watch.setJoinsPhoneRuns });
 
   return (
     <Section icon={WatchIcon} title="Watch">
@@ -49,7 +53,21 @@ export function WatchSection(): ReactElement {
         ) : (
           <Row label="Looking for a watch…" />
         )}
+        {hasWatchApp(state) && (
+          <SwitchRow
+            label="Join phone runs"
+            description="Adds heart rate. Turn it off if another app records on your watch."
+            value={joinsPhoneRuns}
+            onChange={choose.mutate}
+          />
+        )}
       </Card>
+      {choose.isError && (
+        <Notice
+          tone="danger"
+          message="This phone could not store that, so it lasts only until Kilopaw closes."
+        />
+      )}
       {inboxProblem && (
         <Notice
           tone="warning"

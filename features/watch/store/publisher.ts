@@ -3,14 +3,13 @@ import { Mutex } from 'async-mutex';
 import type { Device } from '@/device/types';
 
 import { writeMessage, type PhoneMessage } from '../protocol/messages';
-import type { WatchStore } from './watch-state';
+import { hasWatchApp, type WatchStore } from './watch-state';
 
 export type Publisher = {
   /** Never rejects: a message that cannot be sent goes with the next `republish`. */
   publish(message: PhoneMessage): Promise<void>;
   /** Sends the newest message of each type again, for a watch that has only now appeared. */
   republish(): Promise<void>;
-  hasWatch(): boolean;
 };
 
 export function createPublisher(
@@ -21,13 +20,8 @@ export function createPublisher(
   // Native calls can overtake each other, which would leave an older message as the newest.
   const sending = new Mutex();
 
-  function hasWatch(): boolean {
-    const { connection } = store.getState();
-    return connection === 'installed' || connection === 'reachable';
-  }
-
   async function send(type: string, text: string): Promise<void> {
-    if (!hasWatch()) return;
+    if (!hasWatchApp(store.getState())) return;
     try {
       await sending.runExclusive(() => watchLink.publish(type, text));
     } catch (error) {
@@ -36,7 +30,6 @@ export function createPublisher(
   }
 
   return {
-    hasWatch,
     publish(message) {
       const text = writeMessage(message, clock.now());
       newestByType.set(message.type, text);

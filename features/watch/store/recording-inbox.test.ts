@@ -1,5 +1,6 @@
 import { fixesAlong, moving, PET_ID, USER_ID } from '@kilopaw/rules/testing';
 
+import { userKey } from '@/features/auth/store/user-key';
 import { aRecordingMessage } from '@/test/support/watch-builders';
 import { aPhoneWithWatch } from '@/test/support/watch-phone';
 
@@ -92,8 +93,18 @@ describe('a run on the watch alone', () => {
     expect(phone.onServer().user.totalMeters).toBe(5000);
   });
 
+  it('is erased from both devices when its account has been deleted', async () => {
+    const pair = await afterRunningWithoutPhone();
+    await pair.phone.services.sync.deleteAccount();
+
+    await pair.connect();
+
+    expect(pair.runsWaitingOnWatch()).toBe(0);
+    expect(await pair.phone.standIns.storage.keysStartingWith(userKey(USER_ID, ''))).toEqual([]);
+  });
+
   it.each([
-    ['our own watch app', 'app.kilopaw.watchkitapp'],
+    ['our own watch app', 'app.kilopaw.watch'],
     ['another app', 'com.strava'],
   ])('counts once when %s also wrote it to the health store', async (_writer, sourceId) => {
     const { phone, connect } = await afterRunningWithoutPhone();

@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 
 import type { AccountService } from '@/features/account/store/account';
-import type { Recorder, RunCommand } from '@/features/recording/store/recorder-types';
+import type { Recorder, RunIdentity } from '@/features/recording/store/recorder-types';
 
 import type { LiveMessage } from '../protocol/messages';
 import {
@@ -10,16 +10,17 @@ import {
   isSameState,
   settle,
   type RunState,
+  type RunStatus,
 } from '../protocol/run-state';
 import type { KnownRuns } from './known-runs';
 import type { Publisher } from './publisher';
 import { keepUpWithWatch, steerRecorder } from './steer-recorder';
 
-const STATUS_AFTER = { pause: 'paused', resume: 'running', stop: 'stopped' } as const;
-
 /** Keeps the phone's recorder and the watch in one run, in one state. */
 export type RunMirror = {
-  tellOfCommand(command: RunCommand): Promise<void>;
+  tellOfStart(run: RunIdentity): Promise<void>;
+  /** Does nothing for a run that is not shared with the watch. */
+  tellOfCommand(runId: string, status: RunStatus, at: number): Promise<void>;
   hearLive(message: LiveMessage): Promise<void>;
   /** A recording carries its run's stop, which the phone may have missed. */
   hearOfRecording(run: RunState): Promise<void>;
@@ -47,19 +48,26 @@ export function createRunMirror(dependencies: Dependencies): RunMirror {
     return account.store.getState().view?.user.id;
   }
 
-  async function tellOfCommand({ type, run: phoneRun, at }: RunCommand): Promise<void> {
-    const { runId, petId, mode } = phoneRun;
-    const ownerId = signedInId();
-    if (type === 'discard' || !ownerId || !petId) return;
-
-    const startedAt = Math.round(phoneRun.startedAt);
-    const identity = { runId, ownerId, petId, mode, startedAt };
-    const known = await knownRuns.find(ownerId, runId);
-    const before: RunState = known ?? { ...identity, status: 'running', changedAt: startedAt };
-    const run = type === 'start' ? before : afterCommand(before, STATUS_AFTER[type], at);
-
+  async function share(run: RunState): Promise<void> {
     await knownRuns.remember(run);
     await publisher.publish({ type: 'control', run });
+  }
+
+  async function tellOfStart({ runId, petId, mode, startedAt }: RunIdentity): Promise<void> {
+    const ownerId = signedInId();
+    if (!ownerId || !petId) return;
+
+    const identity = { runId, ownerId, petId, mode, startedAt };
+    await share({ ...identity, status: 'running', changedAt: startedAt });
+  }
+
+  async function tellOfCommand(runId: string, status: RunStatus, at: number): Promise<void> {
+    const ownerId = signedInId();
+    const known = ownerId && (await knownRuns.find(ownerId, runId));
+    if (!known) return;
+
+    const run = afterCommand(known, status, at);
+    await share(run);
     // An older command from the watch may have reached the recorder just after this one.
     await steerRecorder(recorder, run);
   }
@@ -90,8 +98,8 @@ export function createRunMirror(dependencies: Dependencies): RunMirror {
   /** Offers the phone's run to a watch that is idle, or that started the same outing itself. */
   async function invite(watchRun?: RunState): Promise<void> {
     const { live } = recorder.store.getState();
-    // A paused run may have been left open for days, and must not swallow today's.
-    if (!live || live.pausedBy) return;
+    // A run that the phone is not recording may be days old, and must not swallow today's.
+    if (!live || live.pausedBy || live.sensor === 'off') return;
 
     const run = await knownRuns.find(live.userId, live.runId);
     if (run && (!watchRun || areCrossedStarts(run, watchRun))) {
@@ -100,7 +108,8 @@ export function createRunMirror(dependencies: Dependencies): RunMirror {
   }
 
   return {
-    tellOfCommand: (command) => inTurn(() => tellOfCommand(command)),
+    tellOfStart: (run) => inTurn(() => tellOfStart(run)),
+    tellOfCommand: (runId, status, at) => inTurn(() => tellOfCommand(runId, status, at)),
     hearLive: (message) => inTurn(() => hearLive(message)),
     hearOfRecording: (run) => inTurn(() => hearState(run)),
   };
