@@ -1,5 +1,7 @@
 import { moveBy, type Position } from '../route/geometry';
-import type { Fix, RoutePoint } from '../types';
+import { sumOf } from '../sum-of';
+import type { Fix, Recording, RoutePoint } from '../types';
+import { aRecording } from './builders';
 
 /** A piece of a journey at one speed and heading. */
 export type Leg = {
@@ -77,6 +79,18 @@ export function routeFor(run: {
 }): RoutePoint[] {
   const leg = moving(run.meters, run.meters / run.activeSeconds);
   return routeAlong([leg], { startedAt: Date.parse(run.startedAt) });
+}
+
+/** A phone's recording of these legs, with their route, distance and time. */
+export function recordingAlong(legs: Leg[], changes: Partial<Recording> = {}): Recording {
+  const { startedAt = new Date(ROUTE_STARTED_AT).toISOString() } = changes;
+  const recording = aRecording({
+    startedAt,
+    meters: Math.round(sumOf(legs, (leg) => leg.seconds * leg.metersPerSecond)),
+    activeSeconds: Math.round(sumOf(legs, (leg) => leg.seconds)),
+    route: routeAlong(legs, { startedAt: Date.parse(startedAt) }),
+  });
+  return { ...recording, ...changes };
 }
 
 /** Numbers between 0 and 1, both excluded, from the Park–Miller generator. */

@@ -1,0 +1,16 @@
+import { cleanFixes, type CleanedRun } from '../route/clean-fixes';
+import type { Fix } from '../types';
+import { ROUTE_STARTED_AT } from './routes';
+
+/** Cleans the fixes of a generated run that has no pauses. */
+export function measure(fixes: Fix[]): CleanedRun {
+  return cleanFixes({ startedAt: ROUTE_STARTED_AT, pauses: [], fixes });
+}
+
+export function percentOff(meters: number, trueMeters: number): number {
+  return (Math.abs(meters - trueMeters) / trueMeters) * 100;
+}
+
+export function repeat<Item>(times: number, items: Item[]): Item[] {
+  return Array.from({ length: times }, () => items).flat();
+}
