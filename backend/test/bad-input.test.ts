@@ -89,6 +89,12 @@ describe('a body', () => {
     expect(answer.body).toMatchObject({ status: 400, message: expect.stringContaining('nested') });
   });
 
+  it('is refused when it holds more values than any route needs', async () => {
+    const answer = await upload(`[${'{},'.repeat(2_000_000)}{}]`);
+
+    expect(answer.body).toMatchObject({ status: 400, message: expect.stringContaining('values') });
+  });
+
   it('may hold brackets and quotes in its text', async () => {
     const { api: otherApi } = await backend.signIn();
     const name = '"[[[[[[[[[{{{{{\\';

@@ -6,7 +6,7 @@ import { startTestBackend } from '@/dev/server/test-backend';
 
 import type { Settings } from '../src';
 import { send } from './support/http';
-import { aRunner, daysFromNow } from './support/runners';
+import { aRunner, daysFromNow, times } from './support/runners';
 
 const unlimited = await startTestBackend();
 afterAll(unlimited.close);
@@ -81,6 +81,14 @@ describe('requests', () => {
     await send(backend, 'GET /me', { token: 'one-guess' });
 
     expect((await send(backend, 'GET /me', { token: 'another-guess' })).status).toBe(429);
+  });
+
+  it('for the export have a small allowance of their own', async () => {
+    await startWith({});
+    const api = connectAs(backend.url, (await unlimited.signIn()).session);
+    await Promise.all(times(5, () => api.downloadExport()));
+
+    await expect(api.downloadExport()).rejects.toMatchObject({ status: 429 });
   });
 
   it('of a phone that flushes a month of twice-daily runs fit the usual allowance', async () => {

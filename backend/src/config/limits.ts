@@ -3,6 +3,7 @@ export const LIMITS = {
   /** Holds the longest route even with every number unrounded. */
   recordingBodyBytes: 24 * 1024 * 1024,
   jsonDepth: 8,
+  jsonValues: 1_500_000,
   /** Over 55 hours at one point a second. */
   routePoints: 200_000,
   accuracyMeters: 10_000,
@@ -15,4 +16,5 @@ export const LIMITS = {
   daysAhead: 365,
   sourceNameLength: 200,
   externalIdLength: 255,
+  exportsPerMinute: 5,
 } as const;

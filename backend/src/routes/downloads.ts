@@ -1,6 +1,7 @@
 import type { FastifyReply } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 
+import { LIMITS } from '../config/limits';
 import { idParamsSchema } from '../schemas/fields';
 import { fileSchema } from '../schemas/replies';
 import { callerOf } from '../server/authentication';
@@ -24,6 +25,7 @@ export const downloadRoutes: FastifyPluginAsyncZod = async (app) => {
 
   app.get('/me/export', {
     compress: false,
+    config: { requestsPerMinute: LIMITS.exportsPerMinute },
     schema: {
       operationId: 'downloadExport',
       summary: 'The whole account as a zip of JSON and GPX',

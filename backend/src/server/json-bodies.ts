@@ -3,8 +3,11 @@ import type { FastifyInstance } from 'fastify';
 import { LIMITS } from '../config/limits';
 import { Refusal } from '../services/refusal';
 
-const [QUOTE, BACKSLASH, OPEN_BRACKET, CLOSE_BRACKET, OPEN_BRACE, CLOSE_BRACE] =
-  Buffer.from('"\\[]{}');
+const [QUOTE, BACKSLASH, COMMA] = Buffer.from('"\\,');
+const [OPEN_BRACKET, CLOSE_BRACKET, OPEN_BRACE, CLOSE_BRACE] = Buffer.from('[]{}');
+
+const TOO_DEEP = `body: must not be nested more than ${LIMITS.jsonDepth} levels deep`;
+const TOO_MANY_VALUES = `body: must not hold more than ${LIMITS.jsonValues} values`;
 
 export function acceptOnlyJson(app: FastifyInstance): void {
   const parseJson = app.getDefaultJsonParser('error', 'error');
@@ -16,26 +19,30 @@ export function acceptOnlyJson(app: FastifyInstance): void {
     (request, body, done) => {
       // Many clients send their JSON content type with a DELETE too.
       if (body.length === 0) return done(null, undefined);
-      if (isNestedTooDeeply(body)) {
-        const message = `body: must not be nested more than ${LIMITS.jsonDepth} levels deep`;
-        return done(new Refusal('invalid-request', message));
-      }
+
+      const excess = findExcess(body);
+      if (excess) return done(new Refusal('invalid-request', excess));
       return parseJson(request, body.toString(), done);
     },
   );
 }
 
-/** Looks at the bytes, because parsing megabytes of open brackets would itself take seconds. */
-function isNestedTooDeeply(json: Buffer): boolean {
+/** Looks at the bytes, because parsing megabytes of brackets would hold the server for seconds. */
+function findExcess(json: Buffer): string | undefined {
   let depth = 0;
+  let values = 0;
   let isInString = false;
-  for (let index = 0; index < json.length && depth <= LIMITS.jsonDepth; index++) {
+  for (let index = 0; index < json.length; index++) {
     const byte = json[index];
     if (byte === BACKSLASH) index++;
     else if (byte === QUOTE) isInString = !isInString;
     else if (isInString) continue;
-    else if (byte === OPEN_BRACKET || byte === OPEN_BRACE) depth++;
+    else if (byte === COMMA) values++;
     else if (byte === CLOSE_BRACKET || byte === CLOSE_BRACE) depth--;
+    else if (byte === OPEN_BRACKET || byte === OPEN_BRACE) {
+      depth++;
+      if (depth > LIMITS.jsonDepth) return TOO_DEEP;
+    }
   }
-  return depth > LIMITS.jsonDepth;
+  return values > LIMITS.jsonValues ? TOO_MANY_VALUES : undefined;
 }

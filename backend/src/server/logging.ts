@@ -1,4 +1,14 @@
 import type { FastifyRequest, FastifyServerOptions } from 'fastify';
+import { ResponseBodyError } from 'openid-client';
+
+/** The last two are openid-client's. Drizzle's messages hold SQL, and PostgreSQL's hold values. */
+const TYPES_WITH_SAFE_MESSAGES = [
+  'Error',
+  'TypeError',
+  'RangeError',
+  'ClientError',
+  'OperationProcessingError',
+];
 
 export type LogStream = { write(line: string): void };
 
@@ -19,16 +29,15 @@ function describeRequest(request: FastifyRequest): { method: string; url?: strin
   return { method: request.method, url: request.routeOptions.url };
 }
 
-/**
- * Keeps what failed and where, and drops the message and every other field: Drizzle's hold the SQL
- * and its values, PostgreSQL's the row, and openid-client's the tokens.
- */
+/** Errors carry data in their fields too, such as a row or an issuer's tokens, so few are kept. */
 function describeError(error: NodeJS.ErrnoException): LoggedError {
+  const type = error.constructor.name;
+  const isMessageSafe = TYPES_WITH_SAFE_MESSAGES.includes(type);
   const frames = (error.stack ?? '').replace(error.message, '').match(/^ {4}at .+$/gm) ?? [];
   return {
-    type: error.constructor.name,
-    code: error.code,
-    message: '[withheld]',
+    type,
+    code: error instanceof ResponseBodyError ? error.error : error.code,
+    message: isMessageSafe ? error.message : '[withheld]',
     stack: frames.join('\n'),
     cause: error.cause instanceof Error ? describeError(error.cause) : undefined,
   };

@@ -1,5 +1,5 @@
 import rateLimit, { normalizeIP } from '@fastify/rate-limit';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 import type { Settings } from '../config/settings';
 import { Refusal } from '../services/refusal';
@@ -8,6 +8,8 @@ declare module 'fastify' {
   interface FastifyContextConfig {
     /** A refusal on this route counts as a failed sign-in. */
     isSignIn?: boolean;
+    /** Gives a costly route an allowance of its own. */
+    requestsPerMinute?: number;
   }
 }
 
@@ -19,12 +21,17 @@ export async function limitRates(app: FastifyInstance, settings: Settings): Prom
 
 function limitAllRequests(app: FastifyInstance, max: number): void {
   const limit = app.rateLimit({
-    max,
-    // A mobile carrier puts many runners behind one address, so each has an allowance of their own.
-    keyGenerator: (request) => request.caller?.userId ?? normalizeIP(request.ip),
+    max: (request) => request.routeOptions.config.requestsPerMinute ?? max,
+    keyGenerator: allowanceKey,
     errorResponseBuilder: () => new Refusal('rate-limited'),
   });
   app.addHook('onRequest', limit);
+}
+
+function allowanceKey({ caller, ip, routeOptions }: FastifyRequest): string {
+  // A mobile carrier puts many runners behind one address, so runners are counted one by one.
+  const sender = caller?.userId ?? normalizeIP(ip);
+  return routeOptions.config.requestsPerMinute ? `${sender} ${routeOptions.url}` : sender;
 }
 
 function limitFailedSignIns(app: FastifyInstance, max: number): void {

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { DEFAULT_STRIDE_METERS } from '@kilopaw/rules';
 import { addMinutes } from 'date-fns';
 import { and, eq, gt, lte, sql } from 'drizzle-orm';
@@ -103,7 +105,7 @@ async function findOrCreateUser({ db, now }: Context, identity: Identity): Promi
     .onConflictDoUpdate({
       target: [users.issuer, users.subject],
       // Some issuers give the email address only at the first sign-in.
-      set: { email: sql`coalesce(excluded.email, ${users.email})` },
+      set: { email: sql`coalesce(excluded.email, ${users.email})`, revision: randomUUID() },
     })
     .returning({ id: users.id });
   if (!user) throw new Error('The upsert returned no user.');
