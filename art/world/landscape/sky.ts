@@ -31,7 +31,7 @@ export function drawSky(daylight: Daylight, isOvercast: boolean): Picture {
 
 export function drawClouds(): Picture {
   return tilingLayer(
-    stand(grid(BIG_CLOUD), [34, 60], [-84, 46], [-22, 88], [110, 72]),
+    stand(grid(BIG_CLOUD), [28, 62], [-84, 46], [-22, 88], [110, 72]),
     stand(grid(SMALL_CLOUD), [78, 48], [-56, 70], [40, 104], [-110, 98]),
     stand(grid(WISP), [-44, 56], [44, 80], [122, 52], [-30, 118]),
   );
@@ -42,7 +42,7 @@ function lightsOf(daylight: Daylight): Layer[] {
     case 'dawn':
       return stand(grid(SUN), [-14, 42]);
     case 'day':
-      return stand(grid(SUN), [-11, 52]);
+      return stand(grid(SUN), [-14, 59]);
     case 'dusk':
       return stand(grid(SUN), [-15, 38]);
     case 'night':
@@ -50,7 +50,7 @@ function lightsOf(daylight: Daylight): Layer[] {
         ...stand(grid('O'), ...scatter(110, 38, GROUND_LINE)),
         ...stand(grid('o'), ...scatter(37, 46, GROUND_LINE)),
         ...stand(grid(STAR), ...scatter(23, 48, GROUND_LINE)),
-        ...stand(grid(MOON), [-11, 53]),
+        ...stand(grid(MOON), [-14, 60]),
       ];
   }
 }

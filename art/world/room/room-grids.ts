@@ -173,3 +173,25 @@ export const FLOORBOARDS = `
   mmmmmmmmmmmmmmmmmmmmmmmmmmmmmmmmmmmmmmmmmmmmnmmmmmmmmmmmmmmmmmmm
   nnnnnnnnnnnnnnnnnnnnnnnnnnnnnnnnnnnnnnnnnnnnnnnnnnnnnnnnnnnnnnnn
 `;
+
+export const LAMP = `
+  .......NNN.......
+  ......llggG......
+  ....lllggggGG....
+  ..lllggggggggGG..
+  .llggggggggggGGG.
+  lggggggggggggGGGG
+  GGGGGGGGGGGGGGGGG
+  ......ywwyY......
+  .......yyY.......
+`;
+
+export const CEILING = `
+  CCCCCCCCCCCCCCCCCCCCCCCCCCCCCCCC
+  MMMMMMMMMMMMMMMMMMMMMMMMMMMMMMMM
+  mmmmmmmmmmmmmMMMMMnmmmmmmmmmmmmm
+  mmmmmmmmmmmmmMmmmmNmmmmmmmmmmmmm
+  nnnnnnnnnnnnnMmmmmNnnnnnnnnnnnnn
+  3333333333333nNNNNN3333333333333
+  ..............333333............
+`;

@@ -1,16 +1,20 @@
 import { BADGES, formatRunDate, type BadgeCode, type Run, type Units } from '@kilopaw/rules';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { Radius, Space, Typography } from '@/constants/theme';
+import { Radius, Size, Space, Typography } from '@/constants/theme';
+import { useTheme } from '@/hooks/use-theme';
 
 import { Medal } from './medal';
 
 const MEDAL_POINTS = 80;
+
+/** Narrow enough that a requirement breaks into even lines, with no lone last word. */
+const REQUIREMENT_POINTS = 88;
 
 type BadgeTileProps = {
   code: BadgeCode;
@@ -21,6 +25,8 @@ type BadgeTileProps = {
 };
 
 export function BadgeTile({ code, units, earnedBy, onOpenRun }: BadgeTileProps): ReactElement {
+  const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const { name } = BADGES[code];
   const requirement = BADGES[code].requirement(units);
   const badge = (
@@ -34,7 +40,12 @@ export function BadgeTile({ code, units, earnedBy, onOpenRun }: BadgeTileProps):
       >
         {name}
       </Text>
-      <Text variant="tag" color="textMuted" align="center">
+      <Text
+        variant="tag"
+        color="textMuted"
+        align="center"
+        style={{ maxWidth: REQUIREMENT_POINTS * fontScale }}
+      >
         {requirement}
       </Text>
     </>
@@ -46,7 +57,7 @@ export function BadgeTile({ code, units, earnedBy, onOpenRun }: BadgeTileProps):
         accessible
         role="img"
         aria-label={`${name}, locked. ${requirement}`}
-        style={styles.tile}
+        style={[styles.card, styles.tile, { borderColor: colors.border }]}
       >
         {badge}
       </View>
@@ -61,7 +72,7 @@ export function BadgeTile({ code, units, earnedBy, onOpenRun }: BadgeTileProps):
       aria-label={`${name}, earned on ${date}. ${requirement}`}
       accessibilityHint="Opens the run that earned it"
       onPress={() => onOpenRun(earnedBy.id)}
-      style={styles.touchable}
+      style={[styles.card, { borderColor: colors.border, backgroundColor: colors.surfaceRaised }]}
     >
       <View style={styles.tile}>
         {badge}
@@ -77,14 +88,15 @@ export function BadgeTile({ code, units, earnedBy, onOpenRun }: BadgeTileProps):
 }
 
 const styles = StyleSheet.create({
-  touchable: { flexGrow: 1, borderRadius: Radius.card },
+  card: { flexGrow: 1, borderRadius: Radius.card, borderWidth: Size.hairline },
   tile: {
+    flexGrow: 1,
     alignItems: 'center',
     gap: Space.xxs,
     paddingHorizontal: Space.xs,
     paddingVertical: Space.md,
   },
   name: { paddingTop: Space.xs },
-  date: { flexDirection: 'row', alignItems: 'center' },
+  date: { flexDirection: 'row', alignItems: 'center', marginTop: 'auto', paddingTop: Space.xs },
   dateText: { flexShrink: 1 },
 });

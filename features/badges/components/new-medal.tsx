@@ -16,7 +16,7 @@ import { PixelImage } from '@/components/pixel/pixel-image';
 import { Medal } from './medal';
 
 const SPARKLES: ImageRequireSource = require('@/assets/world/medal-sparkles.png');
-const SIZE = 60;
+const SIZE = 80;
 const BOUNCE = { duration: 500, dampingRatio: 0.45 };
 const SPARKLE = { duration: 900 };
 

@@ -12,7 +12,7 @@ import { useSync } from '@/features/sync/hooks/use-sync';
 import { BadgeTile } from '../components/badge-tile';
 
 /** The narrowest screen, at the usual text size, on which three of the longest name fit. */
-const THREE_COLUMN_POINTS = 320;
+const THREE_COLUMN_POINTS = 340;
 
 export function BadgesScreen(): ReactElement {
   const navigation = useNavigation();
@@ -50,8 +50,8 @@ export function BadgesScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: Space.md },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -Space.sm },
-  third: { width: '33.33%' },
-  half: { width: '50%' },
+  content: { gap: Space.lg },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -Space.xs },
+  third: { width: '33.33%', padding: Space.xs },
+  half: { width: '50%', padding: Space.xs },
 });

@@ -26,12 +26,12 @@ type Weather = {
 
 const WEATHERS: Record<WeatherCode, Weather> = {
   'weather-rain': {
-    areaPerParticle: 150,
+    areaPerParticle: 100,
     fallSpeed: 100,
     windSpeed: -30,
     sway: 0,
     framesPerSecond: 0,
-    landedSeconds: 0.2,
+    landedSeconds: 0.14,
   },
   'weather-snow': {
     areaPerParticle: 130,
@@ -42,7 +42,7 @@ const WEATHERS: Record<WeatherCode, Weather> = {
     landedSeconds: 2,
   },
   'weather-leaves': {
-    areaPerParticle: 380,
+    areaPerParticle: 420,
     fallSpeed: 13,
     windSpeed: -8,
     sway: 5,
@@ -68,7 +68,7 @@ export function particleAt(
 ): Particle {
   'worklet';
   const weather = WEATHERS[code];
-  const { x: nearness, y: headStart } = scatterPoint(index);
+  const { x: lane, y: headStart, z: nearness } = scatterPoint(index);
   const startY = bounds.top - PARTICLE_SIZE;
   const landingY = FARTHEST_LANDING + nearness * (bounds.bottom - FARTHEST_LANDING);
   const fallSpeed = weather.fallSpeed * (0.75 + nearness / 2);
@@ -80,7 +80,7 @@ export function particleAt(
   const secondsFallen = Math.min(age, fallSeconds);
 
   const span = bounds.right - bounds.left + PARTICLE_SIZE;
-  const startFromRight = scatterPoint(index * index + Math.floor(lives)).x * span;
+  const startFromRight = ((lane + scatterPoint(Math.floor(lives)).x) % 1) * span;
   const blown = secondsFallen * weather.windSpeed + Math.sin(secondsFallen + index) * weather.sway;
 
   const fallingFrame = Math.floor(age * weather.framesPerSecond + index) % FALLING_FRAMES;

@@ -81,8 +81,10 @@ export function PetScene({
             />
             {isIndoor && <Room framing={framing} travel={beltTravel} />}
             {!isIndoor && <PetShadow form={look.form} />}
+            {weather && (
+              <Weather key={weather} code={weather} bounds={framing.bounds} seconds={seconds} />
+            )}
             <PetSprite look={look} {...(cheering ?? gait)} />
-            {weather && <Weather code={weather} bounds={framing.bounds} seconds={seconds} />}
           </Group>
         </Canvas>
       )}

@@ -1,10 +1,11 @@
 import { formatCountOf, ITEMS, priceOf, type ItemCode, type OwnedItem } from '@kilopaw/rules';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import { GemCount } from '@/components/pixel/gem-count';
 import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { Text } from '@/components/ui/text';
 import { Space } from '@/constants/theme';
@@ -15,6 +16,9 @@ import { useTheme } from '@/hooks/use-theme';
 import { describeShortfall } from '../store/shortfall';
 
 const ICON_POINTS = 48;
+
+/** With less room than this for an item at the usual text size, Buy moves to a line of its own. */
+const LEAST_ITEM_POINTS = 180;
 
 type ForSaleRowProps = {
   code: ItemCode;
@@ -32,6 +36,7 @@ export function ForSaleRow({
   onBuy,
 }: ForSaleRowProps): ReactElement {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const { name } = ITEMS[code];
   const shortfall = describeShortfall(code, useAccount());
   const spoken = [`Try on ${name}`, formatCountOf(priceOf(code), 'gem'), shortfall];
@@ -43,7 +48,7 @@ export function ForSaleRow({
         aria-label={spoken.filter(Boolean).join('. ')}
         aria-selected={isTried}
         onPress={onTry}
-        style={styles.fill}
+        style={[styles.fill, { flexBasis: LEAST_ITEM_POINTS * fontScale }]}
       >
         <View style={styles.item}>
           <ItemIcon code={code} size={ICON_POINTS} />
@@ -66,29 +71,44 @@ export function ForSaleRow({
         aria-label={`Buy ${name}`}
         disabled={isOffline || shortfall !== null}
         onPress={onBuy}
+        style={styles.buy}
       />
     </View>
   );
 }
 
-type OwnedRowProps = { item: OwnedItem; isOffline: boolean; onEquip: (equipped: boolean) => void };
+type OwnedRowProps = {
+  item: OwnedItem;
+  isOffline: boolean;
+  failure: string | null;
+  onEquip: (equipped: boolean) => void;
+};
 
-export function OwnedRow({ item, isOffline, onEquip }: OwnedRowProps): ReactElement {
+export function OwnedRow({ item, isOffline, failure, onEquip }: OwnedRowProps): ReactElement {
   return (
-    <SwitchRow
-      label={ITEMS[item.itemCode].name}
-      description={item.equipped ? 'Equipped' : 'Not equipped'}
-      left={<ItemIcon code={item.itemCode} size={ICON_POINTS} />}
-      value={item.equipped}
-      disabled={isOffline}
-      onChange={onEquip}
-    />
+    <View>
+      <SwitchRow
+        label={ITEMS[item.itemCode].name}
+        description={item.equipped ? 'Equipped' : 'Not equipped'}
+        left={<ItemIcon code={item.itemCode} size={ICON_POINTS} />}
+        value={item.equipped}
+        disabled={isOffline}
+        onChange={onEquip}
+      />
+      {failure !== null && (
+        <View style={styles.failure}>
+          <Notice tone="danger" title="That change was not saved" message={failure} />
+        </View>
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingRight: Space.md },
-  fill: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
+  fill: { flexGrow: 1, flexShrink: 1 },
+  buy: { marginRight: Space.md, marginVertical: Space.sm },
+  failure: { paddingHorizontal: Space.md, paddingBottom: Space.md },
   item: {
     flexDirection: 'row',
     alignItems: 'center',

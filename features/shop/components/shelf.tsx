@@ -6,7 +6,6 @@ import Flower from 'lucide-react-native/icons/flower';
 import type { ReactElement } from 'react';
 
 import { Card } from '@/components/ui/card';
-import { Notice } from '@/components/ui/notice';
 import { Section } from '@/components/ui/section';
 
 import type { Fitting } from '../hooks/use-fitting';
@@ -42,6 +41,7 @@ export function Shelf({ kind, wardrobe, fitting, isOffline, onBuy }: ShelfProps)
       <OwnedRow
         key={code}
         item={item}
+        failure={failure?.itemId === item.id ? failure.message : null}
         isOffline={isOffline}
         onEquip={(equipped) => equip(item, equipped)}
       />
@@ -59,9 +59,6 @@ export function Shelf({ kind, wardrobe, fitting, isOffline, onBuy }: ShelfProps)
 
   return (
     <Section {...HEADINGS[kind]}>
-      {failure && isOfKind(failure.item.itemCode, kind) && (
-        <Notice tone="danger" title="That change was not saved" message={failure.message} />
-      )}
       <Card>{ITEM_CODES.filter((code) => isOfKind(code, kind)).map(rowFor)}</Card>
     </Section>
   );

@@ -12,7 +12,7 @@ export type Wardrobe = {
   /** With the changes that are still on their way to the server, so a toggle answers at once. */
   ownedItems: OwnedItem[];
   equip: (change: EquipChange) => void;
-  failure: { item: OwnedItem; message: string } | null;
+  failure: { itemId: string; message: string } | null;
 };
 
 export function useWardrobe(): Wardrobe {
@@ -33,6 +33,6 @@ export function useWardrobe(): Wardrobe {
   return {
     ownedItems: unconfirmed.reduce(applyEquipChange, ownedItems),
     equip: mutate,
-    failure: error ? { item: variables.item, message: error.message } : null,
+    failure: error ? { itemId: variables.item.id, message: error.message } : null,
   };
 }
