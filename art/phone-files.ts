@@ -23,6 +23,8 @@ import { stageFrames } from './stages';
 // React Native's Image can only scale smoothly, so what it shows is enlarged beforehand.
 const STILL_ENLARGEMENT = 6;
 
+const ROOM_FOR_EARS = 8;
+
 const SWATCH = `
   ..%%%%..
   .%++oo%.
@@ -56,9 +58,8 @@ export function phoneFiles(layers: PetLayer[]): ArtFile[] {
 
 function avatar({ form, frames }: PetLayer): Picture {
   const { x, y, picture } = FIGURES[form].head.skull;
-  const left = x + Math.floor((picture.width - AVATAR_SIZE) / 2);
-  // The face sits below the middle, to leave room for the ears.
-  const top = y + Math.floor(picture.height / 4) - AVATAR_SIZE / 2;
+  const left = x + Math.ceil((picture.width - AVATAR_SIZE) / 2);
+  const top = y - ROOM_FOR_EARS;
   return compose(AVATAR_SIZE, AVATAR_SIZE, [at(sheet(frames.slice(0, 1), 1), -left, -top)]);
 }
 

@@ -1,47 +1,82 @@
 import { STAGE, STAGE_CLIPS, type Backdrop, type Clip } from '@/features/pet/sprite/sheet-layout';
 
-import { at, compose, draw, plot, type Layer, type Picture } from './picture';
+import { at, compose, draw, fill, plot, type Layer, type Picture } from './picture';
+
+type Greens = { '+': string; o: string; x: string; X: string };
 
 type StageArt = {
   /** From the edge of the stage to the light behind the pet. */
   sky: string[];
-  ground: { edge: string; base: string };
+  greens: Greens;
   rayCount: number;
   starCount: number;
   confettiCount: number;
 };
 
+const BY_DAY: Greens = { '+': '#c3e88a', o: '#9ad36f', x: '#6fb865', X: '#4f9a62' };
+const BY_NIGHT: Greens = { '+': '#86c9bd', o: '#5fa9a8', x: '#468697', X: '#366682' };
+
 const STAGES: Record<Backdrop, StageArt> = {
   calm: {
     sky: ['#a9dcea', '#b7e3ec', '#c8ebee', '#dbf3f0'],
-    ground: { edge: '#9ad36f', base: '#6fb865' },
+    greens: BY_DAY,
     rayCount: 0,
     starCount: 0,
     confettiCount: 0,
   },
   glow: {
     sky: ['#ffc965', '#ffd772', '#ffe595', '#fff2c2'],
-    ground: { edge: '#b5dc6c', base: '#85bf60' },
+    greens: BY_DAY,
     rayCount: 0,
     starCount: 8,
     confettiCount: 24,
   },
   rays: {
     sky: ['#5cbdec', '#7bcff2', '#a0e0f6', '#c6f0f9', '#eafcfb'],
-    ground: { edge: '#9ad36f', base: '#6fb865' },
+    greens: BY_DAY,
     rayCount: 10,
     starCount: 14,
     confettiCount: 56,
   },
   stars: {
     sky: ['#35296b', '#463584', '#5d449f', '#7c58b8', '#a172cf'],
-    ground: { edge: '#5fa9a8', base: '#3d7389' },
+    greens: BY_NIGHT,
     rayCount: 14,
     starCount: 44,
     confettiCount: 100,
   },
 };
 
+const BUSH = `
+  ........oooo..........
+  ......ooooooxx........
+  .....oooxoxxxxx.......
+  .....ooxxxxxxxx.oox...
+  ..oooXxxxxxoxxXooxxx..
+  .oooxxXxxxxxxXXoxxxxx.
+  .oxxxxxxxxxxXXxxxxxxX.
+  xxxxxxxxxXxXXxxxxxXXXX
+  xxXxxxXXXXXXXXxxXXXXXX
+`;
+
+const TUFT = `
+  ..x..
+  x.x.x
+  .xxx.
+`;
+
+const SHADOW = `
+  ......xxxxxxxxxxxxxxxxxxxxxxxx......
+  .xxxxxxxxxxxxxxxxxxxxxxxxxxxxxxxxxx.
+  xxxxxxxxxxxxxxxxxxxxxxxxxxxxxxxxxxxx
+  ....xxxxxxxxxxxxxxxxxxxxxxxxxxxx....
+`;
+
+const BUSH_XS = [4, 30, 47, 122, 150, 166];
+const TUFT_XS = [10, 27, 43, 57, 68, 86, 115, 123, 135, 152, 170, 183];
+
+// The ground starts behind the paws, so that they stand on it and not on its edge.
+const HORIZON = STAGE.footLine - 6;
 const LIGHT = { x: STAGE.width / 2, y: STAGE.footLine - 19 };
 const HALO_RADII = [25, 38, 56];
 const STAR_COLOR = '#fffbe0';
@@ -62,8 +97,9 @@ export function stageFrames(backdrop: Backdrop): Picture[] {
   const art = STAGES[backdrop];
   return [
     ...framesOf(STAGE_CLIPS.backdrop, (time) => [
-      at(scenery(art, time), 0, 0),
+      at(skyOf(art, time), 0, 0),
       ...Array.from({ length: art.starCount }, (_, index) => star(index, time)),
+      ...meadow(art.greens),
     ]),
     ...framesOf(STAGE_CLIPS.confetti, (time) =>
       Array.from({ length: art.confettiCount }, (_, index) => confetto(index, time)),
@@ -78,15 +114,22 @@ function framesOf({ frameCount }: Clip, layersAt: (time: number) => Layer[]): Pi
   );
 }
 
-function scenery({ sky, ground, rayCount }: StageArt, time: number): Picture {
-  // The ground starts a little behind the paws, so that they stand on it and not on its edge.
-  const horizon = STAGE.footLine - 3;
-  return plot(STAGE.width, STAGE.height, (x, y) => {
+function meadow(greens: Greens): Layer[] {
+  const bush = draw(BUSH, greens);
+  const shadow = draw(SHADOW, greens);
+  return [
+    ...BUSH_XS.map((x, index) => at(bush, x, HORIZON - bush.height + (index % 2) * 2)),
+    at(fill(STAGE.width, STAGE.height - HORIZON, greens.o), 0, HORIZON),
+    at(fill(STAGE.width, 1, greens['+']), 0, HORIZON),
+    ...TUFT_XS.map((x, index) => at(draw(TUFT, greens), x, HORIZON + 3 + ((index * 7) % 9))),
+    at(shadow, (STAGE.width - shadow.width) / 2, STAGE.footLine - 3),
+  ];
+}
+
+function skyOf({ sky, rayCount }: StageArt, time: number): Picture {
+  return plot(STAGE.width, HORIZON, (x, y) => {
     const across = x + 0.5 - LIGHT.x;
     const down = y + 0.5 - LIGHT.y;
-    const hilltop = horizon + Math.floor((across / 32) ** 2);
-    if (y >= hilltop) return y < hilltop + 6 ? ground.edge : ground.base;
-
     const halos = HALO_RADII.filter((radius) => Math.hypot(across, down) < radius).length;
     const isInRay =
       rayCount > 0 && Math.sin(Math.atan2(down, across) * rayCount - time * 2 * Math.PI) > 0;

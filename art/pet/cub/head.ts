@@ -12,7 +12,7 @@ const SKULL = `
   .....++++oooooooooooooooo..
   ....+++oooooooooooooooooo..
   ....+ooooowwoooooooowwoooo.
-  ...+ooooooooooooooooooooo..
+  ...+oooooooooooooooooooooo.
   ...ooooooooooooooooooooooo.
   ...ooooooooooooooooooooooo.
   ..oooooooooooooooooooooooo.

@@ -33,7 +33,11 @@ export function AdoptionForm({ adoption, onBack }: AdoptionFormProps): ReactElem
       {adoption.isFirstPet ? (
         <FirstPetHeader />
       ) : (
-        <ScreenHeader title="Adopt another cub" onBack={onBack} />
+        <ScreenHeader
+          title="Adopt another cub"
+          subtitle="Your next runs go to the new cub."
+          onBack={onBack}
+        />
       )}
       {/* First, so that the keyboard cannot cover it on a small phone. */}
       <TextField
@@ -64,6 +68,7 @@ function FirstPetHeader(): ReactElement {
     <>
       <ScreenHeader
         title="Adopt a cub"
+        subtitle="It grows as you run."
         right={
           <Button
             label="Sign out"

@@ -1,11 +1,4 @@
-import {
-  COATS,
-  FORM_METERS,
-  formatMilestone,
-  TIER_NAMES,
-  type Pet,
-  type Tier,
-} from '@kilopaw/rules';
+import { COATS, TIER_NAMES, type Pet, type Tier } from '@kilopaw/rules';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -13,7 +6,6 @@ import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { Space } from '@/constants/theme';
-import { useUnits } from '@/features/account/hooks/use-account';
 
 import { useCycles } from '../hooks/use-cycles';
 import { useReveal } from '../hooks/use-reveal';
@@ -22,9 +14,10 @@ import type { Backdrop } from '../sprite/sheet-layout';
 import { Basket, BASKET_DESCRIPTION } from './basket';
 import { Celebration } from './celebration';
 import { CoatTag } from './coat-tag';
+import { FormsAhead } from './forms-ahead';
 
 const RATTLE_MS = 800;
-const STAGE_SHARE_OF_HEIGHT = 0.46;
+const STAGE_SHARE_OF_HEIGHT = 0.4;
 
 const CEREMONIES: Record<Tier, { rattleCount: number; backdrop: Backdrop; remark: string }> = {
   common: { rattleCount: 1, backdrop: 'glow', remark: 'The classic coat.' },
@@ -40,7 +33,6 @@ export function CoatReveal({ pet, onContinue }: CoatRevealProps): ReactElement {
   const isRevealed = useReveal(rattleCount * RATTLE_MS, news);
   const rattles = useCycles(isRevealed ? 0 : 1000 / RATTLE_MS);
   const window = useWindowDimensions();
-  const firstGrowth = formatMilestone(FORM_METERS[2], useUnits());
 
   return (
     <Screen footer={isRevealed && <Button label="Continue" onPress={onContinue} />}>
@@ -62,7 +54,7 @@ export function CoatReveal({ pet, onContinue }: CoatRevealProps): ReactElement {
             <CoatTag coat={pet.coat} />
           </View>
           <Text color="textMuted" align="center">
-            {`${remark} Your cub grows only from the distance you run, and takes its next form at ${firstGrowth}.`}
+            {`${remark} Now go for a run together.`}
           </Text>
         </View>
       ) : (
@@ -70,6 +62,7 @@ export function CoatReveal({ pet, onContinue }: CoatRevealProps): ReactElement {
           Someone is stirring…
         </Text>
       )}
+      {isRevealed && <FormsAhead coat={pet.coat} />}
     </Screen>
   );
 }

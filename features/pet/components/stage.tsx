@@ -5,6 +5,7 @@ import type { DerivedValue } from 'react-native-reanimated';
 
 import { pixelScale, snapToDevice } from '@/components/pixel/pixel-scale';
 import { Radius } from '@/constants/theme';
+import { useTheme } from '@/hooks/use-theme';
 
 import { STAGE, STAGE_CLIPS, type Backdrop } from '../sprite/sheet-layout';
 import { SheetFrame } from './sheet-frame';
@@ -17,13 +18,19 @@ type StageProps = {
 };
 
 export function Stage({ label, maxHeight, children }: StageProps): ReactElement {
+  const { colors } = useTheme();
   const window = useWindowDimensions();
   const scale = pixelScale(maxHeight, STAGE.height);
   const width = Math.min(window.width, STAGE.width * scale);
   const origin = [{ translateX: snapToDevice(width / 2) }, { translateY: STAGE.footLine * scale }];
 
   return (
-    <View accessible role="img" aria-label={label} style={[styles.frame, { maxWidth: width }]}>
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      style={[styles.frame, { maxWidth: width, backgroundColor: colors.surfaceRaised }]}
+    >
       <Canvas style={{ width, height: STAGE.height * scale }}>
         <Group transform={[...origin, { scale }]}>
           <StageLayer backdrop="calm" layer="backdrop" />
