@@ -101,3 +101,13 @@ test('a run carries on after the app is killed', async ({ page, runner }) => {
   await expect(page.getByLabel('Distance 1.00 km')).toBeVisible();
   await expect(runner.button('Pause')).toBeVisible();
 });
+
+test('a short tap on Stop stops nothing, and says to hold', async ({ page, runner }) => {
+  await runner.openHome();
+  await startRun(page, runner);
+
+  await runner.press('Stop');
+
+  await expect(runner.text('Hold to stop')).toBeVisible();
+  await expect(runner.button('Pause')).toBeVisible();
+});

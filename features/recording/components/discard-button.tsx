@@ -5,7 +5,7 @@ import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 
 import { useRecorder } from '../hooks/use-recorder';
 
-const WARNING = 'It is deleted for good, with the distance, gems and badges that it earned.';
+const WARNING = 'It is deleted for good, with anything that it earned.';
 const WATCH_WARNING = 'Your watch’s recording of it is discarded too.';
 
 export function DiscardButton({ hadWatch }: { hadWatch: boolean }): ReactElement {

@@ -28,7 +28,11 @@ function StatusTag({ live }: { live: LiveRun }): ReactElement {
   if (live.pausedBy === 'auto-pause')
     return <Tag tone="warning" icon={Pause} label="Auto-paused" />;
   if (live.pausedBy) return <Tag tone="warning" icon={Pause} label="Paused" />;
-  if (live.sensor === 'off') return <Tag tone="success" icon={Watch} label="On your watch" />;
+  if (live.sensor === 'blocked') return <Tag tone="danger" label="Not measuring" />;
+  if (live.sensor === 'off') {
+    const tone = live.watch === 'connected' ? 'success' : 'neutral';
+    return <Tag tone={tone} icon={Watch} label="On your watch" />;
+  }
   return <Tag tone="success" icon={CircleDot} label="Recording" />;
 }
 

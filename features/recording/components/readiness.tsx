@@ -28,7 +28,7 @@ function GpsRow(): ReactElement {
     <Row
       left={<Icon icon={LocateFixed} color="success" />}
       label={GPS_READY}
-      description="It records with the screen locked."
+      description="You can lock the screen as you run."
     />
   ) : (
     <Row

@@ -25,7 +25,7 @@ export function RunRewards({ run, gains }: { run: Run; gains: Gains }): ReactEle
         <View style={styles.words}>
           <Text variant="bodyStrong">{pet.name}</Text>
           <Text variant="caption" color="textMuted">
-            {`Grew by ${formatDistance(run.meters, user.units)}`}
+            {`+${formatDistance(run.meters, user.units)}`}
           </Text>
         </View>
         <View style={styles.gems}>

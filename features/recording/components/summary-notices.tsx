@@ -1,20 +1,16 @@
-import { explainUncounted, formatDistance } from '@kilopaw/rules';
-import Car from 'lucide-react-native/icons/car';
 import Watch from 'lucide-react-native/icons/watch';
 import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/ui/notice';
-import { useUnits } from '@/features/account/hooks/use-account';
 import type { RunView } from '@/features/account/store/account-view';
+import { RideNotice, UncountedNotice } from '@/features/runs/components/run-notices';
 
 import { useRecorderState } from '../hooks/use-recorder';
 
 type SummaryNoticesProps = { run: RunView; isAwaitingWatch: boolean };
 
 export function SummaryNotices({ run, isAwaitingWatch }: SummaryNoticesProps): ReactElement {
-  const units = useUnits();
   const isStorageFailing = useRecorderState((state) => state.isStorageFailing);
-  const { uncountedReason, rideMeters = 0 } = run;
 
   return (
     <>
@@ -32,16 +28,8 @@ export function SummaryNotices({ run, isAwaitingWatch }: SummaryNoticesProps): R
           message="These are the phone’s figures. The recording that went further will count."
         />
       )}
-      {uncountedReason && !isAwaitingWatch && (
-        <Notice title="Saved, but not counted" message={explainUncounted(uncountedReason, units)} />
-      )}
-      {rideMeters > 0 && (
-        <Notice
-          icon={Car}
-          title="A ride was left out"
-          message={`${formatDistance(rideMeters, units)} looked like a vehicle, not a run.`}
-        />
-      )}
+      {!isAwaitingWatch && <UncountedNotice run={run} />}
+      <RideNotice run={run} />
     </>
   );
 }

@@ -34,6 +34,6 @@ export function SummarySyncState({ run }: { run: RunView }): ReactElement | null
 }
 
 const styles = StyleSheet.create({
-  state: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: Space.sm },
+  state: { flexDirection: 'row', alignItems: 'center', gap: Space.sm },
   words: { flexShrink: 1 },
 });

@@ -1,3 +1,4 @@
+import { paceOf } from '@kilopaw/rules';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -15,6 +16,9 @@ import { useLiveRun } from '../hooks/use-live-run';
 export function LiveRunScreen(): ReactElement | null {
   const live = useLiveRun();
   if (!live) return null;
+  // Under a bridge the pace is unknown, but the runner has hardly stopped.
+  const isPaceUnknown = live.mode === 'outdoor' && live.sensor === 'weak' && !live.pausedBy;
+  const petPace = live.secondsPerKm ?? (isPaceUnknown ? paceOf(live) : null);
 
   return (
     <Screen
@@ -23,7 +27,7 @@ export function LiveRunScreen(): ReactElement | null {
       footer={<RunControls isPaused={live.pausedBy !== null} />}
     >
       <LiveNotices live={live} />
-      <RunScene petId={live.petId} mode={live.mode} secondsPerKm={live.secondsPerKm} />
+      <RunScene petId={live.petId} mode={live.mode} secondsPerKm={petPace} />
       <LiveFigures live={live} />
     </Screen>
   );

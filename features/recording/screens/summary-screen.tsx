@@ -28,21 +28,21 @@ function Summary({ finished }: { finished: FinishedRun }): ReactElement {
   return (
     <Screen
       footer={
-        <>
-          {run && <SummarySyncState run={run} />}
-          <View style={styles.actions}>
-            <DiscardButton hadWatch={finished.hadWatch} />
-            <Button label="Done" onPress={done} style={styles.done} />
-          </View>
-        </>
+        <View style={styles.actions}>
+          <DiscardButton hadWatch={finished.hadWatch} />
+          <Button label="Done" onPress={done} style={styles.done} />
+        </View>
       }
     >
       {run ? (
         <>
-          <ScreenHeader
-            title={runTitle(run)}
-            subtitle={`${formatRunDate(run, 'EEEE d MMMM')} at ${formatRunTime(run)}`}
-          />
+          <View style={styles.heading}>
+            <ScreenHeader
+              title={runTitle(run)}
+              subtitle={`${formatRunDate(run, 'EEEE d MMMM')} at ${formatRunTime(run)}`}
+            />
+            <SummarySyncState run={run} />
+          </View>
           <SummaryNotices run={run} isAwaitingWatch={isAwaitingWatch} />
           <RunSummary run={run} gains={gains} />
         </>
@@ -58,6 +58,7 @@ function Summary({ finished }: { finished: FinishedRun }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  heading: { gap: Space.sm },
   actions: { flexDirection: 'row', gap: Space.sm },
   done: { flex: 1 },
 });

@@ -1,10 +1,9 @@
-import type { Fix } from '@kilopaw/rules';
+import { WEAK_ACCURACY_METERS, type Fix } from '@kilopaw/rules';
 
 import type { OpenRun } from './open-run';
 import type { LiveRun, SensorState, WatchFigures } from './recorder-types';
 import { identityOf } from './run-log';
 
-const WEAK_ACCURACY_METERS = 30;
 const FAR_AHEAD_METERS = 200;
 export const SILENT_AFTER_MS = 15_000;
 

@@ -1,8 +1,9 @@
 import { metersForSteps, paceOf } from '@kilopaw/rules';
 
 // Pedometers report in bursts up to ten seconds apart.
-const PACE_WINDOW_MS = 20_000;
+const PACE_WINDOW_MS = 15_000;
 const STANDING_AFTER_MS = 12_000;
+const SLOWEST_SECONDS_PER_KM = 30 * 60;
 
 export type StepTally = {
   /** Steps that come during a pause are left out. */
@@ -24,7 +25,8 @@ export function createStepTally(startedAt: number, strideMeters: number): StepTa
     add(t, newSteps) {
       if (isPaused) return;
       steps += newSteps;
-      recent = [...recent.filter((moment) => moment.t >= t - PACE_WINDOW_MS), { t, steps }];
+      const windowStart = recent.findLastIndex((moment) => moment.t <= t - PACE_WINDOW_MS);
+      recent = [...recent.slice(Math.max(0, windowStart)), { t, steps }];
     },
     pause() {
       isPaused = true;
@@ -39,10 +41,11 @@ export function createStepTally(startedAt: number, strideMeters: number): StepTa
       const first = recent[0];
       const last = recent.at(-1);
       if (isPaused || !first || !last || now - last.t > STANDING_AFTER_MS) return null;
-      return paceOf({
+      const pace = paceOf({
         meters: (last.steps - first.steps) * strideMeters,
         activeSeconds: (last.t - first.t) / 1000,
       });
+      return pace !== null && pace <= SLOWEST_SECONDS_PER_KM ? pace : null;
     },
   };
 }
