@@ -4,6 +4,7 @@ import type { FastifyInstance } from 'fastify';
 import getPort from 'get-port';
 import { allowInsecureRequests } from 'openid-client';
 
+import { SIGNED_IN_PATH } from '../browser/paths';
 import { startLocalIssuer } from './issuer/local-issuer';
 import { localEnvironment } from './local-environment';
 
@@ -41,7 +42,7 @@ export async function startLocalBackend(options: LocalBackendOptions): Promise<L
     OIDC_ISSUER: `http://${host}:${issuer.port}/.well-known/openid-configuration`,
     APP_REDIRECT_URIS: [
       ...usual.APP_REDIRECT_URIS,
-      ...appOrigins.map((origin) => `${origin}/signed-in.html`),
+      ...appOrigins.map((origin) => `${origin}${SIGNED_IN_PATH}`),
     ],
     ...options.settings,
   };
@@ -67,6 +68,10 @@ async function listen(settings: Settings, options: LocalBackendOptions): Promise
         methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
         exposedHeaders: ['etag', 'retry-after'],
         maxAge: 600,
+      });
+      // This header would cut the sign-in window off from the browser preview that opened it.
+      server.addHook('onSend', async (_request, reply) => {
+        reply.raw.removeHeader('cross-origin-opener-policy');
       });
     },
   });
