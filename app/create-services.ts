@@ -19,7 +19,13 @@ declare module '@/hooks/use-services' {
 
 /** Everything that must work with no screen mounted. None of it imports React Native. */
 export function createServices(device: Device): Services {
-  const queryClient = new QueryClient({ defaultOptions: { queries: { retry: false } } });
+  const queryClient = new QueryClient({
+    // With no network, an action should fail and say so. By default it would wait in silence.
+    defaultOptions: {
+      queries: { retry: false, networkMode: 'always' },
+      mutations: { networkMode: 'always' },
+    },
+  });
   const api = createApi({
     baseUrl: device.apiUrl,
     fetch: device.network.fetch,

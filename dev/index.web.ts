@@ -9,7 +9,8 @@ import { SIGNED_IN_PATH } from './browser/paths';
 
 async function startPreview(): Promise<void> {
   await LoadSkiaWeb({ locateFile: (file) => `/${file}` });
-  const { mountPreview } = await import('./browser/preview');
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- an import would run too early
+  const { mountPreview } = require('./browser/preview') as typeof import('./browser/preview');
   await mountPreview();
 }
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { Space, type TextVariant } from '@/constants/theme';
+import { Space, Typography, type TextVariant } from '@/constants/theme';
 
 import { Text } from './text';
 
@@ -16,6 +16,8 @@ type FigureProps = {
   value: string;
   unit?: string;
   size?: keyof typeof VARIANTS;
+  /** Enlarges or shrinks the number, to suit the screen. */
+  scale?: number;
   centered?: boolean;
   style?: StyleProp<ViewStyle>;
 };
@@ -26,10 +28,13 @@ export function Figure({
   value,
   unit,
   size = 'regular',
+  scale = 1,
   centered,
   style,
 }: FigureProps): ReactElement {
   const variants = VARIANTS[size];
+  const { fontSize, lineHeight } = Typography[variants.value];
+  const scaled = { fontSize: fontSize * scale, lineHeight: lineHeight * scale };
   return (
     <View
       accessible
@@ -37,7 +42,12 @@ export function Figure({
       style={[centered && styles.centered, style]}
     >
       <View style={styles.amount}>
-        <Text variant={variants.value} numberOfLines={1} adjustsFontSizeToFit style={styles.value}>
+        <Text
+          variant={variants.value}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={[styles.value, scaled]}
+        >
           {value}
         </Text>
         {unit !== undefined && (

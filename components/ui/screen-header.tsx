@@ -19,7 +19,7 @@ export function ScreenHeader({ title, subtitle, onBack, right }: ScreenHeaderPro
     <View style={styles.header}>
       {onBack && <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />}
       <View style={styles.words}>
-        <Text variant={onBack ? 'heading' : 'title'} role="heading">
+        <Text variant={onBack ? 'heading' : 'title'} role="heading" numberOfLines={2}>
           {title}
         </Text>
         {subtitle !== undefined && (

@@ -67,6 +67,6 @@ export function createStandIns(host: Host): StandIns {
     storage: createStandInStorage(host.disk),
     system: createStandInSystem(host.newId),
     tokenStore: createStandInTokenStore(storage),
-    watchLink: createStandInWatchLink({ clock, storage }),
+    watchLink: createStandInWatchLink({ clock, storage, newId: host.newId }),
   };
 }

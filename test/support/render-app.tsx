@@ -1,8 +1,13 @@
+import { setTimeout } from 'node:timers';
+
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { Root } from '@/app/create-app';
 
 import { aPhone, settle, type Phone, type PhoneOptions } from './phone';
+
+// The tab navigator finishes a change on a timer of its own.
+const TAB_CHANGE_MS = 60;
 
 /** The whole app on a new phone, at its first screen. */
 export async function renderApp(options?: PhoneOptions): Promise<Phone> {
@@ -31,5 +36,5 @@ export async function press(name: string | RegExp, role = 'button') {
 
 export async function openTab(name: 'Home' | 'Runs' | 'Badges' | 'Shop' | 'Profile') {
   fireEvent.press(screen.getByTestId(`tab-${name}`));
-  await act(settle);
+  await meanwhile(() => new Promise((resolve) => setTimeout(resolve, TAB_CHANGE_MS)));
 }

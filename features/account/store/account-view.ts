@@ -12,6 +12,8 @@ import { deletedRunIdsIn, uploadsIn, type QueuedChange } from '@/features/sync/s
 
 type RunSync = { syncState: 'pending' | 'synced' | 'failed'; failure?: string };
 
+const SYNCED: RunSync = { syncState: 'synced' };
+
 export type RunView = Run & RunSync;
 
 /** The account as it will be once the queue has reached the server. */
@@ -27,7 +29,7 @@ export function viewAccount(account: Account, changes: QueuedChange[]): AccountV
   const syncByRunId = syncOfUploads(changes);
   return {
     ...settled,
-    runs: settled.runs.map((run) => ({ ...run, syncState: 'synced', ...syncByRunId.get(run.id) })),
+    runs: settled.runs.map((run) => Object.assign({}, run, syncByRunId.get(run.id) ?? SYNCED)),
     activePet: settled.pets.find((pet) => pet.id === settled.user.activePetId),
     settledGems: Math.min(account.user.gems, settled.user.gems),
   };

@@ -1,4 +1,4 @@
-import { FINAL_FORM, FORM_NAMES, lookOf } from '@kilopaw/rules';
+import { formatDistance, lookOf } from '@kilopaw/rules';
 import { useNavigation } from '@react-navigation/native';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
@@ -37,8 +37,8 @@ export function HomeScreen(): ReactElement {
       <View style={styles.group}>
         <ScreenHeader title={pet.name} right={<GemCount gems={user.gems} />} />
         <View style={styles.tags}>
-          <Tag label={`${FORM_NAMES[pet.form]} · Form ${pet.form} of ${FINAL_FORM}`} />
           <CoatTag coat={pet.coat} />
+          {pet.meters > 0 && <Tag label={`${formatDistance(pet.meters, user.units)} together`} />}
         </View>
       </View>
       <ImportAccessOffer />
@@ -63,5 +63,5 @@ const styles = StyleSheet.create({
   content: { gap: Space.lg },
   group: { gap: Space.sm },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: Space.sm },
-  scene: { flex: 1, minHeight: 200 },
+  scene: { flex: 1, minHeight: 160 },
 });

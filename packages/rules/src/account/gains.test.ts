@@ -1,5 +1,5 @@
-import { anAccount, anOwnedItem, aRun } from '../testing';
-import { gainsBetween } from './gains';
+import { anAccount, anOwnedItem, aRun, PET_ID } from '../testing';
+import { gainsBetween, gainsFromRuns } from './gains';
 
 const earlier = (meters) => aRun({ meters, startedAt: '2026-06-01T07:00:00Z' });
 
@@ -42,4 +42,21 @@ it('names the badges that a deletion locks again', () => {
     'first-run',
     '5k',
   ]);
+});
+
+describe('gainsFromRuns', () => {
+  it('credits a run although another app has a copy of it', () => {
+    const run = aRun();
+    const account = anAccount({ runs: [run, aRun({ source: 'import' })] });
+
+    expect(gainsFromRuns(account, [run.id], {}).gems).toBe(50);
+  });
+
+  it('finds the form change from the form that the pet had before', () => {
+    const run = aRun({ meters: 50_000 });
+
+    const { pets } = gainsFromRuns(anAccount({ runs: [run] }), [run.id], { [PET_ID]: 1 });
+
+    expect(pets).toMatchObject([{ before: { form: 1 }, after: { form: 2 } }]);
+  });
 });

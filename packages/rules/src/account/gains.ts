@@ -1,6 +1,8 @@
 import type { BadgeCode } from '../badges';
 import { beltProgress, type Belt } from '../belts';
-import type { Account, Pet, User } from '../types';
+import type { Form } from '../growth';
+import type { Account, Pet, Run, User } from '../types';
+import { settleAccount } from './settle-account';
 
 type Standing = Pick<Account, 'user' | 'pets' | 'badges'>;
 
@@ -30,6 +32,27 @@ export function gainsBetween(before: Standing, after: Standing): Gains {
     belt: hasOtherBelt ? beltProgress(after.user.totalMeters).belt : undefined,
     pets: changedPets(before.pets, after.pets),
   };
+}
+
+/**
+ * What these runs brought, whatever else has reached the account since. An account keeps only a
+ * pet's highest form, so the caller says what each was before, by pet id.
+ */
+export function gainsFromRuns(
+  account: Account,
+  runIds: string[],
+  formsBefore: Record<string, Form | undefined>,
+): Gains {
+  const ids = new Set<string | undefined>(runIds);
+  // Another app's copy of a run would count in its place, and hide what it brought.
+  const isOneOrItsCopy = (run: Run): boolean =>
+    ids.has(run.id) || (run.source === 'import' && ids.has(run.duplicateOf));
+  const without = settleAccount({
+    ...account,
+    runs: account.runs.filter((run) => !isOneOrItsCopy(run)),
+    pets: account.pets.map((pet) => ({ ...pet, form: formsBefore[pet.id] ?? pet.form })),
+  });
+  return gainsBetween(without, account);
 }
 
 function netGems(user: User): number {
