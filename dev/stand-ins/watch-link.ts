@@ -32,7 +32,7 @@ type Listeners = {
   inbox?: () => void;
 };
 
-type Dependencies = { clock: StandInClock; storage: Storage };
+type Dependencies = { clock: StandInClock; storage: Storage; newId(): string };
 
 const CONNECTIONS: Record<WatchAppState['pairing'], WatchConnection> = {
   unpaired: 'unpaired',
@@ -41,8 +41,8 @@ const CONNECTIONS: Record<WatchAppState['pairing'], WatchConnection> = {
 };
 
 /** A watch and the radio link to it. It starts unpaired. */
-export function createStandInWatchLink({ clock, storage }: Dependencies): StandInWatchLink {
-  const app = createWatchApp({ clock, storage, send: sendToPhone });
+export function createStandInWatchLink({ clock, storage, newId }: Dependencies): StandInWatchLink {
+  const app = createWatchApp({ clock, storage, newId, send: sendToPhone });
   const undeliveredByTopic = new Map<string, string>();
   const inbox = new Map<string, string>();
   let listeners: Listeners = {};

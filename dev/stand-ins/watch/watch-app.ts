@@ -32,7 +32,12 @@ export type WatchApp = {
   greet(): void;
 };
 
-type Dependencies = { clock: StandInClock; storage: Storage; send(message: WatchMessage): void };
+type Dependencies = {
+  clock: StandInClock;
+  storage: Storage;
+  newId(): string;
+  send(message: WatchMessage): void;
+};
 
 const NEW_WATCH: WatchAppState = {
   pairing: 'unpaired',
@@ -44,7 +49,7 @@ const NEW_WATCH: WatchAppState = {
 };
 
 /** The watch's half of docs/watch.md, as the Swift and Kotlin cores implement it. */
-export function createWatchApp({ clock, storage, send }: Dependencies): WatchApp {
+export function createWatchApp({ clock, storage, newId, send }: Dependencies): WatchApp {
   const store = createSavedStore(storage);
   let msSinceLive = 0;
 
@@ -134,12 +139,5 @@ function createSavedStore(storage: Storage): StoreApi<WatchAppState> {
         removeItem: (key) => storage.remove([key]),
       })),
     }),
-  );
-}
-
-// Hermes has no `crypto.randomUUID`, and the stand-ins run on phones too.
-function newId(): string {
-  return 'xxxxxxxx-xxxx-4xxx-8xxx-xxxxxxxxxxxx'.replace(/x/g, () =>
-    Math.floor(Math.random() * 16).toString(16),
   );
 }

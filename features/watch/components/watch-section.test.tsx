@@ -42,6 +42,7 @@ describe('the watch section of Profile', () => {
   it('tries again with a run that a full phone could not save', async () => {
     const { watchLink, storage } = await openProfile();
     const message = aRecordingMessage({}, { ownerId: USER_ID, petId: PET_ID });
+    jest.spyOn(console, 'warn').mockImplementation(() => {});
     storage.setFull(true);
     await meanwhile(() => watchLink.deliverToInbox('run.json', writeMessage(message, 0)));
     storage.setFull(false);

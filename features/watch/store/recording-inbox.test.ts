@@ -68,6 +68,7 @@ describe('a run on the watch alone', () => {
     const pair = await afterRunningWithoutPhone();
     const { standIns, services, settle } = pair.phone;
     standIns.network.setOffline(true);
+    vi.spyOn(console, 'warn').mockImplementation(() => {});
     standIns.storage.setFull(true);
 
     await pair.connect();
