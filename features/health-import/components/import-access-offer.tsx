@@ -1,29 +1,18 @@
-import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/ui/button';
-import { Notice } from '@/components/ui/notice';
-import { useDevice } from '@/hooks/use-services';
+import { useAccount } from '@/features/account/hooks/use-account';
 
 import { useHealthImport, useImportState } from '../hooks/use-health-import';
+import { ImportProblemNotice } from './import-problem-notice';
 
 /** The setting follows the account to a new phone, but the permission does not. */
 export function ImportAccessOffer(): ReactElement | null {
-  const { health } = useDevice();
-  const healthImport = useHealthImport();
-  const isOffered = useImportState(
-    ({ problem, log }) => problem === 'not-granted' && !log.isAccessOfferDismissed,
-  );
-  if (!isOffered) return null;
+  const { dismissAccessOffer } = useHealthImport();
+  const isOn = useAccount().user.healthImport;
+  const problem = useImportState((state) => state.problem);
+  const isDismissed = useImportState((state) => state.log.isAccessOfferDismissed);
+  const lacksAccess = problem === 'not-granted' || problem === 'refused';
+  if (!isOn || !lacksAccess || isDismissed) return null;
 
-  return (
-    <Notice
-      icon={HeartPulse}
-      title="Keep importing on this phone?"
-      message={`Runs from your other apps count again once Kilopaw may read ${health.name}.`}
-    >
-      <Button compact label="Allow access" onPress={healthImport.turnOn} />
-      <Button compact variant="quiet" label="Not now" onPress={healthImport.dismissAccessOffer} />
-    </Notice>
-  );
+  return <ImportProblemNotice problem={problem} onDismiss={dismissAccessOffer} />;
 }

@@ -1,4 +1,5 @@
-import { lookOf, type Gains } from '@kilopaw/rules';
+import { formatCountOf, lookOf, type Gains } from '@kilopaw/rules';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
 import { Fragment, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,9 +8,10 @@ import { TouchableRipple } from 'react-native-paper';
 import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
-import { Space } from '@/constants/theme';
+import { Size, Space } from '@/constants/theme';
 import { useAccount, useUnits } from '@/features/account/hooks/use-account';
 import { NewBadges } from '@/features/badges/components/new-badges';
 import { FormChange } from '@/features/pet/components/form-change';
@@ -18,8 +20,9 @@ import { useAnnouncement } from '@/hooks/use-announcement';
 
 import { useArrivalNews } from '../hooks/use-arrival-news';
 import { useHealthImport } from '../hooks/use-health-import';
-import { arrivalHeadline, describeGains, describeGems } from '../store/arrival-words';
+import { arrivalHeadline } from '../store/arrival-words';
 import type { ArrivalNews } from '../store/arrivals';
+import { GainTags } from './gain-tags';
 
 export function ImportArrivals(): ReactElement | null {
   const news = useArrivalNews();
@@ -39,13 +42,13 @@ function ArrivalCard({ runs, gains }: ArrivalNews): ReactElement {
         <View style={styles.card}>
           <TouchableRipple role="button" onPress={() => setIsOpen(true)} style={styles.news}>
             <>
-              <Text variant="bodyStrong">{headline}</Text>
-              <Text variant="caption" color="textMuted">
-                {describeGains(gains)}
-              </Text>
-              <Text variant="label" color="accent">
-                Take a look
-              </Text>
+              <View style={styles.headline}>
+                <Text variant="bodyStrong" style={styles.words}>
+                  {headline}
+                </Text>
+                <Icon icon={ChevronRight} size={Size.iconSmall} color="textMuted" />
+              </View>
+              <GainTags gains={gains} />
             </>
           </TouchableRipple>
           <IconButton icon={X} label="Dismiss imported runs" onPress={dismissArrivals} />
@@ -63,7 +66,12 @@ function ArrivalGains({ gains }: { gains: Gains }): ReactElement {
   const { user, ownedItems } = useAccount();
   return (
     <>
-      <Text color="textMuted">{describeGems(gains)}</Text>
+      <GainTags gains={gains} />
+      {gains.gemsMadeUp > 0 && (
+        <Text variant="caption" color="textMuted">
+          {formatCountOf(gains.gemsMadeUp, 'gem')} made up for gems already spent.
+        </Text>
+      )}
       {gains.pets.map(({ before, after }) => (
         <Fragment key={after.id}>
           {after.form > before.form && (
@@ -79,5 +87,7 @@ function ArrivalGains({ gains }: { gains: Gains }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', paddingRight: Space.md },
-  news: { flex: 1, gap: Space.xxs, paddingHorizontal: Space.lg, paddingVertical: Space.md },
+  news: { flex: 1, gap: Space.sm, paddingHorizontal: Space.lg, paddingVertical: Space.md },
+  headline: { flexDirection: 'row', alignItems: 'center', gap: Space.xs },
+  words: { flexShrink: 1 },
 });

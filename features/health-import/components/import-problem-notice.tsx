@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
+import type { Tone } from '@/constants/theme';
 import { useDevice } from '@/hooks/use-services';
 
 import { useHealthImport } from '../hooks/use-health-import';
@@ -13,27 +14,33 @@ type Wording = {
   message: string;
   /** The label of a button that opens the store's settings. */
   openLabel?: string;
+  tone?: Tone;
 };
 
-export function ImportProblemNotice({ problem }: { problem: ImportProblem }): ReactElement {
+type ImportProblemNoticeProps = { problem: ImportProblem; onDismiss?: () => void };
+
+export function ImportProblemNotice({
+  problem,
+  onDismiss,
+}: ImportProblemNoticeProps): ReactElement {
   const { health } = useDevice();
-  const healthImport = useHealthImport();
+  const { turnOn } = useHealthImport();
   const openSettings = useMutation({ mutationFn: () => health.openSettings() });
-  const { title, message, openLabel } = wordingsFor(health.name)[problem];
+  const { title, message, openLabel, tone = 'warning' } = wordingsFor(health.name)[problem];
+  const canAsk = problem === 'not-granted';
+  if (!canAsk && !openLabel) return <Notice tone={tone} title={title} message={message} />;
 
   return (
     <Notice
-      tone={problem === 'nothing-visible' ? 'neutral' : 'warning'}
+      tone={tone}
       title={openSettings.isError ? `${health.name} would not open from here` : title}
       message={message}
     >
-      {problem === 'not-granted' ? (
-        <Button compact label="Allow access" onPress={healthImport.turnOn} />
-      ) : (
-        openLabel !== undefined && (
-          <Button compact variant="secondary" label={openLabel} onPress={openSettings.mutate} />
-        )
+      {canAsk && <Button compact label="Allow access" onPress={turnOn} />}
+      {openLabel !== undefined && (
+        <Button compact variant="secondary" label={openLabel} onPress={openSettings.mutate} />
       )}
+      {onDismiss && <Button compact variant="quiet" label="Not now" onPress={onDismiss} />}
     </Notice>
   );
 }
@@ -46,13 +53,15 @@ function wordingsFor(store: string): Record<ImportProblem, Wording> {
       openLabel: 'Open settings',
     },
     'not-granted': {
-      title: 'This phone needs your permission',
-      message: `Import is on, but Kilopaw may not read ${store} here yet.`,
+      title: 'Keep importing on this phone?',
+      message: `Runs from your other apps count again once Kilopaw may read ${store}.`,
+      tone: 'neutral',
     },
     'nothing-visible': {
       title: 'No runs found',
       message: `If you expected some, open ${store}, tap your picture, then Apps, then Kilopaw, and allow Workouts and Distance.`,
       openLabel: `Open ${store}`,
+      tone: 'neutral',
     },
     'store-missing': {
       title: `${store} is not available`,

@@ -30,9 +30,7 @@ export function LeftOutRow({ workouts }: { workouts: LeftOutWorkout[] }): ReactE
         onPress={() => setIsOpen(true)}
       />
       <BottomSheet visible={isOpen} title="Skipped workouts" onClose={() => setIsOpen(false)}>
-        <Text color="textMuted">
-          From the last {LOOK_BACK_DAYS} days, and why each does not count.
-        </Text>
+        <Text color="textMuted">From the last {LOOK_BACK_DAYS} days.</Text>
         <Card>
           {workouts.slice(0, MOST_LISTED).map((workout) => (
             <WorkoutRow key={workout.externalId} workout={workout} />
@@ -54,7 +52,7 @@ function WorkoutRow({ workout }: { workout: LeftOutWorkout }): ReactElement {
   return (
     <Row
       label={sourceTag(workout)}
-      description={`${start}. ${workout.why}`}
+      description={`${start}\n${workout.why}`}
       value={workout.meters > 0 ? formatDistance(workout.meters, units) : undefined}
     />
   );

@@ -3,7 +3,7 @@ import { anId, aRecording, aRun, USER_ID } from '@kilopaw/rules/testing';
 import { anImportingPhone, importStateOf, importWorkouts } from '@/test/support/health';
 import type { Phone } from '@/test/support/phone';
 
-import { arrivalHeadline, describeGains } from './arrival-words';
+import { arrivalHeadline, milestonesIn } from './arrival-words';
 import { newsOf } from './arrivals';
 
 const YESTERDAY = Date.parse('2026-06-30T08:00:00Z');
@@ -12,7 +12,13 @@ const THIS_MORNING = { startedAt: '2026-07-01T07:00:00.000Z', meters: 10_000 };
 function newsOn(phone: Phone) {
   const { arrivals } = importStateOf(phone).log;
   const news = arrivals && newsOf(arrivals, phone.view());
-  return news ? `${arrivalHeadline(news.runs, 'km')}: ${describeGains(news.gains)}` : null;
+  if (!news) return null;
+  const { runs, gains } = news;
+  return {
+    headline: arrivalHeadline(runs, 'km'),
+    gems: gains.gems,
+    milestones: milestonesIn(gains),
+  };
 }
 
 it('tells the distance, gems and badges that an import brought', async () => {
@@ -20,9 +26,11 @@ it('tells the distance, gems and badges that an import brought', async () => {
 
   await importWorkouts(phone, {});
 
-  expect(newsOn(phone)).toBe(
-    '10.00 km from Garmin Connect: +100 gems. New badges: First run, 5K, 10K.',
-  );
+  expect(newsOn(phone)).toEqual({
+    headline: '10.00 km from Garmin Connect',
+    gems: 100,
+    milestones: ['3 new badges'],
+  });
 });
 
 it('tells of a new form, also after the server has stored it', async () => {
@@ -30,7 +38,7 @@ it('tells of a new form, also after the server has stored it', async () => {
 
   await importWorkouts(phone, {});
 
-  expect(newsOn(phone)).toContain('Biscuit reached form 2!');
+  expect(newsOn(phone).milestones).toContain('Form 2');
 });
 
 it('tells of a new belt', async () => {
@@ -38,7 +46,7 @@ it('tells of a new belt', async () => {
 
   await importWorkouts(phone, {});
 
-  expect(newsOn(phone)).toContain('You reached the yellow belt!');
+  expect(newsOn(phone).milestones).toContain('Yellow belt');
 });
 
 it('adds up the imports of several checks, across a restart', async () => {
@@ -48,7 +56,7 @@ it('adds up the imports of several checks, across a restart', async () => {
 
   await importWorkouts(phone, { meters: 5000 });
 
-  expect(newsOn(phone)).toContain('15.00 km in 2 runs from 2 apps: +150 gems.');
+  expect(newsOn(phone)).toMatchObject({ headline: '15.00 km in 2 runs from 2 apps', gems: 150 });
 });
 
 it('tells of a run once when a second app’s copy follows it', async () => {
@@ -57,7 +65,7 @@ it('tells of a run once when a second app’s copy follows it', async () => {
 
   await importWorkouts(phone, { sourceName: 'Strava' });
 
-  expect(newsOn(phone)).toContain('10.00 km from Garmin Connect: +100 gems.');
+  expect(newsOn(phone)).toMatchObject({ headline: '10.00 km from Garmin Connect', gems: 100 });
 });
 
 it('says nothing of a run that the phone had already recorded', async () => {

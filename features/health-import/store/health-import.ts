@@ -15,7 +15,7 @@ import {
   type ImportLog,
 } from './import-log';
 import { initialImportState, type ImportState } from './import-state';
-import { askForAccess, readStore } from './read-store';
+import { askForAccess, readStore, type StoreProblem } from './read-store';
 import { isFromAnotherApp, notYetImported, siftWorkouts, toRecording } from './workouts';
 
 /** None of these rejects. What went wrong is the store's `problem`. */
@@ -67,7 +67,7 @@ export function createHealthImport({ device, sync, account }: Dependencies): Hea
     // The runner may have signed out, or turned import off, while the store was answering.
     const view = importingView(userId);
     if (!view) return;
-    if ('problem' in reading) return store.setState({ problem: reading.problem });
+    if ('problem' in reading) return reportStoreProblem(reading.problem);
 
     const { importable, skipped } = siftWorkouts(reading.workouts, firstPet, now);
     const hasFoundAny = reading.workouts.some(isFromAnotherApp);
@@ -119,6 +119,12 @@ export function createHealthImport({ device, sync, account }: Dependencies): Hea
   async function loadLog(userId: string): Promise<void> {
     const log = await readImportLog(device.storage, userId);
     if (store.getState().userId === userId) store.setState({ log });
+  }
+
+  function reportStoreProblem(problem: StoreProblem): void {
+    // After a refusal the system may not show its sheet again, so the way to the settings stays.
+    const isStillRefused = problem === 'not-granted' && store.getState().problem === 'refused';
+    if (!isStillRefused) store.setState({ problem });
   }
 
   function reportNotSaved(): void {

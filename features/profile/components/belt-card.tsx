@@ -1,6 +1,12 @@
-import { beltProgress, distanceFigure, formatCount, formatDistanceLeft } from '@kilopaw/rules';
+import {
+  BELTS,
+  beltProgress,
+  distanceFigure,
+  formatCount,
+  formatDistanceLeft,
+} from '@kilopaw/rules';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { BeltImage } from '@/components/pixel/belt-image';
 import { Card } from '@/components/ui/card';
@@ -11,6 +17,8 @@ import { Space } from '@/constants/theme';
 import { useAccount } from '@/features/account/hooks/use-account';
 
 const BELT_SIZE = 64;
+const SMALL_BELT_SIZE = 32;
+const MARGINS = 2 * (Space.gutter + Space.lg);
 
 export function BeltCard(): ReactElement {
   const { user, runs } = useAccount();
@@ -33,6 +41,7 @@ export function BeltCard(): ReactElement {
           </View>
         </View>
         <ProgressBar label="Belt progress" fraction={fraction} />
+        <AllBelts heldIndex={user.beltIndex} />
       </View>
       <View style={styles.figures}>
         <Figure
@@ -47,10 +56,32 @@ export function BeltCard(): ReactElement {
   );
 }
 
+function AllBelts({ heldIndex }: { heldIndex: number }): ReactElement {
+  const roomForEach = (useWindowDimensions().width - MARGINS) / BELTS.length;
+  const size = Math.min(SMALL_BELT_SIZE, Math.floor(roomForEach));
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`Belt ${heldIndex + 1} of ${BELTS.length}`}
+      style={styles.allBelts}
+    >
+      {BELTS.map(({ code }, index) => (
+        <View key={code} style={index > heldIndex && styles.stillAhead}>
+          <BeltImage code={code} size={size} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   belt: { padding: Space.lg, gap: Space.md },
   title: { flexDirection: 'row', alignItems: 'center', gap: Space.lg },
   words: { flex: 1, gap: Space.xxs },
+  allBelts: { flexDirection: 'row', justifyContent: 'space-between' },
+  stillAhead: { opacity: 0.3 },
   figures: {
     flexDirection: 'row',
     flexWrap: 'wrap',

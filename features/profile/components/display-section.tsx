@@ -2,7 +2,7 @@ import type { Units } from '@kilopaw/rules';
 import { useMutation } from '@tanstack/react-query';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ComponentProps, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { PillToggle, type PillOption } from '@/components/ui/pill-toggle';
@@ -16,7 +16,8 @@ import { useUpdateSettings } from '../hooks/use-update-settings';
 import type { AppearanceMode } from '../store/appearance';
 import { NotSavedNotice } from './not-saved-notice';
 
-const TOGGLE_WIDTH = 198;
+const LABEL_WIDTH = 72;
+const MIN_TOGGLE_WIDTH = 216;
 
 const UNIT_OPTIONS: PillOption<Units>[] = [
   { value: 'km', label: 'Kilometres' },
@@ -58,10 +59,14 @@ export function DisplaySection(): ReactElement {
 
 /** The toggle drops below its label where the two do not fit side by side. */
 function ChoiceRow<Value>(toggle: ComponentProps<typeof PillToggle<Value>>): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.row}>
-      <Text>{toggle.label}</Text>
-      <PillToggle {...toggle} style={styles.toggle} />
+      <Text style={{ minWidth: LABEL_WIDTH * fontScale }}>{toggle.label}</Text>
+      <PillToggle
+        {...toggle}
+        style={[styles.toggle, { flexBasis: MIN_TOGGLE_WIDTH * fontScale }]}
+      />
     </View>
   );
 }
@@ -71,10 +76,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     gap: Space.sm,
     paddingHorizontal: Space.lg,
-    paddingVertical: Space.sm,
+    paddingVertical: Space.md,
   },
-  toggle: { width: TOGGLE_WIDTH },
+  toggle: { flexGrow: 1, flexShrink: 1 },
 });

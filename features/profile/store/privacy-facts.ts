@@ -39,7 +39,7 @@ export const FROM_HEALTH: PrivacyFact[] = [
   {
     label: 'On your watch',
     description:
-      'Kilopaw’s watch app reads heart rate, steps and distance during a run. On Apple Watch it also saves the run to Apple Health.',
+      'Kilopaw’s watch app reads heart rate, steps and distance during a run. On Apple Watch it also saves the run, without its route, to Apple Health, where it stays until you remove it there.',
   },
 ];
 
@@ -73,6 +73,6 @@ export const YOUR_SAY: PrivacyFact[] = [
   {
     label: 'Delete your account',
     description:
-      'Everything about you is erased at once from the server’s database and from the phone you do it on.',
+      'Everything about you is erased at once from the server’s database. The phone you do it on keeps only the account’s random id.',
   },
 ];

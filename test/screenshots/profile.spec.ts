@@ -1,0 +1,89 @@
+import { randomUUID } from 'node:crypto';
+
+import { aRecording } from '@kilopaw/rules/testing';
+import type { Page } from '@playwright/test';
+
+import { expect, test } from '../support/browser';
+import { capture } from '../support/capture';
+
+const LONGEST_NAME = 'Wilhelmina Woodwhisk';
+
+function scrollTo(page: Page, heading: string) {
+  return page
+    .getByRole('heading', { name: heading, exact: true })
+    .evaluate((element) => element.scrollIntoView());
+}
+
+const toggleImport = (page: Page) => page.getByRole('switch', { name: 'Import runs' }).click();
+
+test('profile of a seasoned runner', async ({ page, runner }) => {
+  await runner.createAccount('seasoned');
+  await runner.openHome();
+  await runner.openTab('Profile');
+  await capture(page, 'profile');
+
+  await scrollTo(page, 'Display');
+  await capture(page, 'profile-settings');
+
+  await runner
+    .button(/’s story/)
+    .first()
+    .click();
+  await capture(page, 'profile-story');
+  await runner.press('Close');
+
+  await runner.press(/^Privacy/);
+  await capture(page, 'privacy');
+});
+
+test('profile of a new runner when things go wrong', async ({ page, runner }) => {
+  await runner.adopt(LONGEST_NAME);
+  await runner.openHome();
+  await runner.openTab('Profile');
+  await capture(page, 'profile-new');
+
+  await page.evaluate(() => window.standIns.health.set({ willAllow: false }));
+  await toggleImport(page);
+  await runner.setOffline(true);
+  await runner.press(/^Export everything/);
+  await expect(runner.text('The export did not finish')).toBeVisible();
+  await scrollTo(page, 'Health import');
+  await capture(page, 'profile-problems');
+
+  await runner.press('Delete account');
+  await runner.press('Delete everything');
+  await capture(page, 'profile-delete-offline');
+});
+
+test('imports', async ({ page, runner }) => {
+  await runner.adopt(LONGEST_NAME);
+  await runner.api.putRun(randomUUID(), aRecording({ meters: 45_000 }));
+  await runner.api.updateMe({ healthImport: true });
+  await runner.openHome();
+  await capture(page, 'import-offer');
+
+  await runner.setOffline(true);
+  await page.evaluate(() => {
+    const { health } = window.standIns;
+    health.addWorkout();
+    health.addWorkout({ sourceName: 'Strava' });
+    health.addWorkout({ sourceName: 'Samsung Health', meters: 5000, isTypedIn: true });
+  });
+  await runner.press('Allow access');
+  await capture(page, 'import-arrival');
+
+  await runner.press(/^10.00 km from/);
+  await capture(page, 'import-gains');
+  await runner.press('Done');
+
+  await runner.openTab('Profile');
+  await scrollTo(page, 'Health import');
+  await capture(page, 'import-settings');
+
+  await runner.press(/^Skipped workouts/);
+  await capture(page, 'import-skipped');
+  await runner.press('Close');
+
+  await runner.press(/^Sign out/);
+  await capture(page, 'profile-sign-out-unsynced');
+});
