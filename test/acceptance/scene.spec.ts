@@ -16,6 +16,20 @@ async function isGroundMoving(page: Page) {
   return !before.equals(await page.screenshot({ clip }));
 }
 
+/** Every React renderer, Skia's included, reports its commits to the developer tools' hook. */
+async function watchReactCommits(page: Page) {
+  await page.addInitScript(() => {
+    window.reactCommits = 0;
+    window.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
+      supportsFiber: true,
+      renderers: new Map(),
+      inject: () => 1,
+      onCommitFiberRoot: () => window.reactCommits++,
+    };
+  });
+  return () => page.evaluate(() => window.reactCommits);
+}
+
 async function openHomeInRain(runner: Runner) {
   const pet = await runner.adopt();
   await runner.api.putRun(anId(), aRecording({ meters: 80_000 }));
@@ -52,4 +66,18 @@ test('rain stands still when motion is reduced', async ({ page, runner }) => {
   await page.waitForLoadState('networkidle');
 
   await expect.poll(() => isGroundMoving(page)).toBe(false);
+});
+
+test('the scene animates without a React render', async ({ page, runner }) => {
+  await page.emulateMedia({ reducedMotion: 'no-preference' });
+  const commitCount = await watchReactCommits(page);
+  await openHomeInRain(runner);
+  expect(await commitCount()).toBeGreaterThan(0);
+
+  // Tried again until the images have loaded, which does render.
+  await expect(async () => {
+    const countBefore = await commitCount();
+    expect(await isGroundMoving(page)).toBe(true);
+    expect(await commitCount()).toBe(countBefore);
+  }).toPass({ timeout: 30_000 });
 });
