@@ -133,7 +133,6 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "sign_in_codes" ADD CONSTRAINT "sign_in_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "owned_items_one_equipped_of_a_kind" ON "owned_items" USING btree ("user_id","pet_id","kind") WHERE "owned_items"."equipped";--> statement-breakpoint
 CREATE UNIQUE INDEX "recordings_imported_once" ON "recordings" USING btree ("user_id","external_id") WHERE "recordings"."source" = 'import';--> statement-breakpoint
-CREATE INDEX "runs_in_stored_order" ON "runs" USING btree ("user_id","position");--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_by_last_refresh" ON "sessions" USING btree ("refreshed_at");--> statement-breakpoint
 CREATE INDEX "sign_in_attempts_by_expiry" ON "sign_in_attempts" USING btree ("expires_at");

@@ -1,5 +1,5 @@
-import type { AccountFacts } from '@kilopaw/rules';
-import { eq } from 'drizzle-orm';
+import type { AccountFacts, RunFacts } from '@kilopaw/rules';
+import { eq, sql } from 'drizzle-orm';
 
 import type { Queries } from './database';
 import { deletedRuns, ownedItems, petActivations, pets, runs, type users } from './tables';
@@ -45,13 +45,11 @@ function loadActivations(tx: Queries, userId: string): Promise<AccountFacts['pet
     .orderBy(petActivations.position);
 }
 
-async function loadRuns(tx: Queries, userId: string): Promise<AccountFacts['runs']> {
-  const rows = await tx
-    .select({ facts: runs.facts })
-    .from(runs)
-    .where(eq(runs.userId, userId))
-    .orderBy(runs.position);
-  return rows.map((row) => row.facts);
+async function loadRuns(tx: Queries, userId: string): Promise<RunFacts[]> {
+  // One long document parses sooner than a short one for each run.
+  const all = sql<RunFacts[] | null>`json_agg(${runs.facts} order by ${runs.position})`;
+  const [row] = await tx.select({ all }).from(runs).where(eq(runs.userId, userId));
+  return row?.all ?? [];
 }
 
 export function loadOwnedItems(tx: Queries, userId: string): Promise<AccountFacts['ownedItems']> {

@@ -5,7 +5,6 @@ import {
   check,
   doublePrecision,
   foreignKey,
-  index,
   integer,
   json,
   pgEnum,
@@ -33,7 +32,7 @@ export const runs = pgTable(
     position: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
     /**
      * The run's recordings merged, with the runner's edits. Every change to an account reads all its
-     * runs, and one document a run loads several times faster than twenty columns.
+     * runs, and a document is ready to settle as soon as it is parsed.
      */
     facts: json().$type<RunFacts>().notNull(),
     /** Kept so that a recording which arrives after a trim is cut at the same moment. */
@@ -41,7 +40,6 @@ export const runs = pgTable(
   },
   (run) => [
     primaryKey({ columns: [run.userId, run.id] }),
-    index('runs_in_stored_order').on(run.userId, run.position),
     check('runs_facts_id', sql`${run.facts} ->> 'id' = ${run.id}::text`),
   ],
 );
