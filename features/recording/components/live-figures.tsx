@@ -1,6 +1,6 @@
 import { distanceFigure, formatCount, formatDuration, paceFigure } from '@kilopaw/rules';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Figure } from '@/components/ui/figure';
 import { Space } from '@/constants/theme';
@@ -8,27 +8,37 @@ import { useUnits } from '@/features/account/hooks/use-account';
 
 import type { LiveRun } from '../store/recorder-types';
 
+// They are read at arm's length, so the figures take all the room that a larger phone has.
+const SMALLEST_PHONE = { width: 320, height: 568 };
+const LARGEST_SCALE = 1.22;
+
 export function LiveFigures({ live }: { live: LiveRun }): ReactElement {
   const units = useUnits();
+  const { width, height } = useWindowDimensions();
+  const scale = Math.min(
+    width / SMALLEST_PHONE.width,
+    height / SMALLEST_PHONE.height,
+    LARGEST_SCALE,
+  );
   const distance = distanceFigure(live.meters, units);
+  const pace = paceFigure(live.secondsPerKm, units);
+  const cell = { centered: true, size: 'large', scale, style: styles.cell } as const;
 
   return (
     <View style={styles.figures}>
-      <Figure centered size="hero" label="Distance" value={distance} unit={units} />
+      <Figure centered size="hero" scale={scale} label="Distance" value={distance} unit={units} />
       <View style={styles.grid}>
-        <Cell label="Time" value={formatDuration(live.activeSeconds)} />
-        <Cell label="Pace" value={paceFigure(live.secondsPerKm, units)} unit={`/${units}`} />
-        {live.steps !== undefined && <Cell label="Steps" value={formatCount(live.steps)} />}
+        <Figure {...cell} label="Time" value={formatDuration(live.activeSeconds)} />
+        <Figure {...cell} label="Pace" value={pace} unit={`/${units}`} />
+        {live.steps !== undefined && (
+          <Figure {...cell} label="Steps" value={formatCount(live.steps)} />
+        )}
         {live.watch !== 'none' && (
-          <Cell label="Heart rate" value={String(live.heartRate ?? '–')} unit="bpm" />
+          <Figure {...cell} label="Heart rate" value={String(live.heartRate ?? '–')} unit="bpm" />
         )}
       </View>
     </View>
   );
-}
-
-function Cell(figure: { label: string; value: string; unit?: string }): ReactElement {
-  return <Figure centered size="large" style={styles.cell} {...figure} />;
 }
 
 const styles = StyleSheet.create({

@@ -16,6 +16,7 @@ export function useLiveRun(): LiveRun | null {
   const isIndoor = live?.mode === 'indoor';
 
   useEffect(() => {
+    recorder.tick();
     const timer = setInterval(recorder.tick, TICK_MS);
     return () => clearInterval(timer);
   }, [recorder]);

@@ -1,4 +1,4 @@
-import type { Gains } from '@kilopaw/rules';
+import { gainsFromRuns, type Gains } from '@kilopaw/rules';
 import { useEffect } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
@@ -6,7 +6,6 @@ import { useAccount } from '@/features/account/hooks/use-account';
 import type { RunView } from '@/features/account/store/account-view';
 
 import type { FinishedRun } from '../store/recorder-types';
-import { gainsOfRun } from '../store/run-gains';
 import { useRecorder } from './use-recorder';
 
 type Summary = {
@@ -17,10 +16,10 @@ type Summary = {
   done(): void;
 };
 
-export function useSummary(finished: FinishedRun): Summary {
+export function useSummary({ runId, petId, formAtStart, hadWatch }: FinishedRun): Summary {
   const recorder = useRecorder();
   const account = useAccount();
-  const run = account.runs.find(({ id }) => id === finished.runId);
+  const run = account.runs.find(({ id }) => id === runId);
 
   useEffect(() => {
     if (Platform.OS !== 'android') return undefined;
@@ -33,8 +32,8 @@ export function useSummary(finished: FinishedRun): Summary {
 
   return {
     run,
-    gains: gainsOfRun(account, finished),
-    isAwaitingWatch: finished.hadWatch && !run?.recordedBy.includes('watch'),
+    gains: gainsFromRuns(account, [runId], petId ? { [petId]: formAtStart } : {}),
+    isAwaitingWatch: hadWatch && !run?.recordedBy.includes('watch'),
     done: () => void recorder.keep(),
   };
 }

@@ -1,15 +1,17 @@
 import {
   anId,
   anOwnedItem,
+  aPet,
   aRun,
   moving,
   type AccountChanges,
   type Leg,
 } from '@kilopaw/rules/testing';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { aRecordingPhone, MINUTES } from '@/test/support/recording';
-import { press, showApp } from '@/test/support/render-app';
+import { meanwhile, press, showApp } from '@/test/support/render-app';
 
 async function summaryOf(legs: Leg[], account?: AccountChanges) {
   const phone = await aRecordingPhone({ account });
@@ -30,6 +32,12 @@ it('announces a new form', async () => {
   await summaryOf([moving(1000)], { runs: [aRun({ meters: 49_500 })] });
 
   expect(screen.getByText('Biscuit reached form 2!')).toBeOnTheScreen();
+});
+
+it('announces nothing when a pet passes 50 km for a second time', async () => {
+  await summaryOf([moving(1000)], { runs: [aRun({ meters: 49_500 })], pets: [aPet({ form: 2 })] });
+
+  expect(screen.queryByText(/reached form/)).toBeNull();
 });
 
 it('says how many gems made up a shortfall', async () => {
@@ -58,6 +66,16 @@ it('uploads the run and returns Home at Done', async () => {
   expect(screen.getByRole('button', { name: 'Start run' })).toBeOnTheScreen();
   expect(phone.onServer().runs).toHaveLength(1);
 });
+
+if (Platform.OS === 'android') {
+  it('takes Back as Done', async () => {
+    await summaryOf([moving(1000)]);
+
+    await meanwhile(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+    expect(screen.getByRole('button', { name: 'Start run' })).toBeOnTheScreen();
+  });
+}
 
 it('discards nothing until it is confirmed', async () => {
   const phone = await summaryOf([moving(1000)]);

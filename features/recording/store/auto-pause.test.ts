@@ -40,7 +40,7 @@ it('stops the clock for all but a few seconds of a traffic light', async () => {
 
   await phone.goAlong(WITH_A_TRAFFIC_LIGHT, { batchSize: 1 });
 
-  expect(Math.abs(phone.live().activeSeconds - 600)).toBeLessThan(10);
+  expect(Math.abs(phone.live().activeSeconds - 600)).toBeLessThanOrEqual(5);
 });
 
 it('loses no distance at a traffic light', async () => {
@@ -49,6 +49,18 @@ it('loses no distance at a traffic light', async () => {
   await phone.goAlong(WITH_A_TRAFFIC_LIGHT, { batchSize: 1 });
 
   expect(phone.live().meters).toBe(2000);
+});
+
+it('loses under 1% over five lights with noisy fixes and no reported speed', async () => {
+  const [automatic, plain] = [await withAutoPause(), await aRecordingPhone()];
+  const legs = Array.from({ length: 5 }, () => [moving(400), standing(60), moving(100)]).flat();
+  const feed = { batchSize: 1, noiseMeters: 1, reportedSpeed: 'none' } as const;
+
+  await automatic.goAlong(legs, feed);
+  await plain.goAlong(legs, feed);
+
+  expect(automatic.live().activeSeconds).toBeLessThan(plain.live().activeSeconds - 200);
+  expect(automatic.live().meters).toBeGreaterThan(plain.live().meters * 0.99);
 });
 
 it.each(['weak', 'lost'] as const)('does not pause for a %s signal', async (signal) => {

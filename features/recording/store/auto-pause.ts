@@ -3,6 +3,7 @@ import type { OpenRun } from './open-run';
 
 // A turn or a stumble is over sooner than this.
 const LEAST_STANDSTILL_MS = 2000;
+const LONGEST_UNNOTICED_STANDSTILL_MS = 10_000;
 // Setting off is noticed late, and later still by a phone that reports no speed.
 const NOTICE_DELAY_MS = { withSpeed: 2000, withoutSpeed: 6000 };
 
@@ -11,13 +12,15 @@ export type AutoControl = { control: 'pause' | 'resume'; at: number };
 /** Makes a judge for one run, to be asked after each batch of fixes. */
 export function createAutoPause(run: OpenRun): () => AutoControl | undefined {
   let movedAt = -Infinity;
+  let lastGain = { at: -Infinity, meters: 0 };
 
   function judgeRunning(now: number): AutoControl | undefined {
     // Someone who presses Go or Resume while standing wants the clock to run.
     const hasMoved = movedAt > run.progress().status.switchedAt;
     const isStanding =
       run.progress().motion(now) === 'still' && now - movedAt >= LEAST_STANDSTILL_MS;
-    return hasMoved && isStanding ? { control: 'pause', at: now } : undefined;
+    if (!hasMoved || !isStanding) return undefined;
+    return { control: 'pause', at: Math.max(lastGain.at, now - LONGEST_UNNOTICED_STANDSTILL_MS) };
   }
 
   function judgeAutoPaused(now: number): AutoControl | undefined {
@@ -25,9 +28,9 @@ export function createAutoPause(run: OpenRun): () => AutoControl | undefined {
     const mayBeMoving = movedAt === now || sensorStateOf(run, now) === 'weak';
     if (!mayBeMoving) return undefined;
 
-    const { switchedAt, lastFix } = run.progress().status;
+    const { lastFix } = run.progress().status;
     const delayMs = lastFix?.speed ? NOTICE_DELAY_MS.withSpeed : NOTICE_DELAY_MS.withoutSpeed;
-    return { control: 'resume', at: Math.max(switchedAt, now - delayMs) };
+    return { control: 'resume', at: now - delayMs };
   }
 
   return () => {
@@ -36,6 +39,9 @@ export function createAutoPause(run: OpenRun): () => AutoControl | undefined {
 
     const now = run.now();
     if (run.progress().motion(now) === 'moving') movedAt = now;
+    const meters = run.progress().meters();
+    if (meters !== lastGain.meters) lastGain = { at: now, meters };
+
     const { pausedBy } = run.progress().status;
     if (pausedBy === null) return judgeRunning(now);
     return pausedBy === 'auto-pause' ? judgeAutoPaused(now) : undefined;

@@ -4,7 +4,7 @@ import type { Device } from '@/device/types';
 
 import type { CommandOptions } from './recorder-types';
 import type { BufferedRun } from './run-buffer';
-import { createRunClock } from './run-clock';
+import { createRunClock, type RunClock } from './run-clock';
 import { insertEntry, type RunEntry, type RunHeader } from './run-log';
 import { replayRun, type RunProgress } from './run-progress';
 
@@ -19,18 +19,15 @@ export type Control = 'pause' | 'resume' | 'stop';
  * One run while it is recorded. A change shows in `progress` at once; its promise resolves when
  * storage has taken or refused it.
  */
-export type OpenRun = {
+export type OpenRun = Pick<RunClock, 'now' | 'place'> & {
   header: RunHeader;
   progress(): RunProgress;
-  now(): number;
   /** The last moment at which the recorder is known to have been alive. */
   aliveAt(): number;
   addFixes(fixes: Fix[]): Promise<void>;
   addSteps(count: number, t?: number): Promise<void>;
   /** All steps from the start up to `t`, as far as the pedometer knows. */
   lookUpSteps(t: number): Promise<number>;
-  /** When a control given at `at` takes effect. */
-  timeOf(control: Control, at?: number): number;
   addControl(control: Control, options: Required<CommandOptions>): Promise<void>;
   heartbeat(): Promise<void>;
   erase(): Promise<void>;
@@ -72,6 +69,7 @@ export function openRun(
     header,
     progress: () => progress,
     now: clock.now,
+    place: clock.place,
     aliveAt,
     addFixes(fixes) {
       const placed = fixes.map((fix): RunEntry => ({ type: 'fix', ...fix, t: clock.place(fix.t) }));
@@ -83,11 +81,6 @@ export function openRun(
       return device.steps
         .countBetween(header.startedAt, t - clock.aheadMs())
         .catch(() => progress.status.stepCount);
-    },
-    timeOf(control, at) {
-      // A late stop cuts off whatever followed it, but pauses and resumes have to alternate.
-      const earliest = control === 'stop' ? header.startedAt : progress.status.switchedAt;
-      return Math.max(earliest, at === undefined ? clock.now() : clock.place(at));
     },
     addControl: (type, { at, by }) => add([{ type, t: at, by }]),
     async heartbeat() {

@@ -58,8 +58,11 @@ export function createRunSession(run: OpenRun, parts: SessionParts): RunSession 
     return control === 'stop' || pausedBy === null || pausedBy === 'auto-pause';
   }
 
-  async function apply(control: Control, at: number, by: CommandOrigin): Promise<void> {
+  async function apply(control: Control, givenAt: number, by: CommandOrigin): Promise<void> {
     if (!wouldChange(control)) return;
+    // A late stop cuts off whatever followed it, but pauses and resumes have to alternate.
+    const earliest = control === 'stop' ? header.startedAt : run.progress().status.switchedAt;
+    const at = Math.max(earliest, givenAt);
     // Steps that have not been reported yet belong to the time before this control.
     if (header.mode === 'indoor' && header.usesSensors) {
       void run.addSteps(await run.lookUpSteps(at), at);
@@ -89,7 +92,8 @@ export function createRunSession(run: OpenRun, parts: SessionParts): RunSession 
       if (figures) surroundings.watch = { figures, heardAt: run.now() };
       show();
     },
-    control: (control, { at, by = 'runner' } = {}) => apply(control, run.timeOf(control, at), by),
+    control: (control, { at, by = 'runner' } = {}) =>
+      apply(control, at === undefined ? run.now() : run.place(at), by),
     async restartSensor() {
       if (!header.usesSensors || !device.lifecycle.isForeground()) return;
       surroundings.isSensorBlocked = !(await tryToStartSensor(device, header));
