@@ -29,7 +29,7 @@ function replayFile(file: string): Replay {
     // npm runs a script in the project's root, and passes on where the command was typed.
     const bytes = readFileSync(path.resolve(process.env.INIT_CWD ?? '', file));
     const recording = parseRecordingFile(new TextDecoder().decode(bytes));
-    const name = recording.name ?? path.parse(file).name;
+    const name = recording.name || path.parse(file).name;
     return { ...cleanFixes(recording), name, fixCount: recording.fixes.length };
   } catch (cause) {
     throw new Error(`${file}: ${messageOf(cause)}`, { cause });

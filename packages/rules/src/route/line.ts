@@ -12,8 +12,8 @@ const UNEXPLAINED_RATIO = 1.5;
 /** A point with the length of the line up to it. */
 type Vertex = { point: RoutePoint; meters: number };
 
-/** The line's last two points. It has no base while its stretch has only one. */
-type LastStep = { base: RoutePoint | undefined; tip: RoutePoint };
+/** The triangle that a new fix makes with the line's last step. A new stretch has no such step. */
+type Corner = { onwardMeters: number; lastStep?: { meters: number; shortcutMeters: number } };
 
 export type Line = {
   add(reading: Reading): void;
@@ -30,14 +30,16 @@ export function createLine(): Line {
   function add(reading: Reading): void {
     if (correctsFirstFix(reading)) vertices = [];
 
-    const tip = vertices.at(-1)?.point;
-    const base = tip?.startsStretch ? undefined : vertices.at(-2)?.point;
+    const tip = vertices.at(-1);
+    const base = tip?.point.startsStretch ? undefined : vertices.at(-2);
     if (!tip || reading.startsStretch) {
       // A stretch of one point is no line, and is often a bad fix.
       if (!base) vertices.pop();
       append(reading);
-    } else if (!isStandingStill(reading) && isBelievable({ base, tip }, reading)) {
-      if (straightens({ base, tip }, reading)) vertices.pop();
+    } else if (!isStandingStill(reading)) {
+      const corner = measureCorner(base, tip, reading);
+      if (!isBelievable(corner, reading)) return;
+      if (straightens(corner, reading)) vertices.pop();
       append(reading);
     }
   }
@@ -57,10 +59,13 @@ export function createLine(): Line {
   function append({ lat, lng, t, acc, startsStretch }: Reading): void {
     const point = { lat, lng, t, acc };
     const tip = vertices.at(-1);
-    if (!tip) vertices.push({ point, meters: 0 });
-    else if (startsStretch)
+    if (!tip) {
+      vertices.push({ point, meters: 0 });
+    } else if (startsStretch) {
       vertices.push({ point: { ...point, startsStretch }, meters: tip.meters });
-    else vertices.push({ point, meters: tip.meters + metersBetween(tip.point, point) });
+    } else {
+      vertices.push({ point, meters: tip.meters + metersBetween(tip.point, point) });
+    }
   }
 
   function meters(): number {
@@ -77,20 +82,28 @@ export function createLine(): Line {
   };
 }
 
-/** A fix that carries on ahead is believed at once; a sharp turn, only once it has gone far enough. */
-function isBelievable({ base, tip }: LastStep, reading: Reading): boolean {
-  const meters = metersBetween(tip, reading);
-  if (meters > turnMeters(reading)) return true;
-  if (!base) return reportsMoving(reading);
+function measureCorner(base: Vertex | undefined, tip: Vertex, reading: Reading): Corner {
+  return {
+    onwardMeters: metersBetween(tip.point, reading),
+    lastStep: base && {
+      meters: tip.meters - base.meters,
+      shortcutMeters: metersBetween(base.point, reading),
+    },
+  };
+}
 
-  const rightAngleMeters = Math.hypot(metersBetween(base, tip), meters);
-  return metersBetween(base, reading) > rightAngleMeters;
+/** A fix that carries on ahead is believed at once; a sharp turn, once it has gone far enough. */
+function isBelievable({ onwardMeters, lastStep }: Corner, reading: Reading): boolean {
+  if (onwardMeters === 0) return false;
+  if (onwardMeters > turnMeters(reading)) return true;
+  if (!lastStep) return reportsMoving(reading);
+
+  const rightAngleShortcutMeters = Math.hypot(lastStep.meters, onwardMeters);
+  return lastStep.shortcutMeters > rightAngleShortcutMeters;
 }
 
 /** A short step is drawn out to the new fix, unless that comes back: then its tip is a turn. */
-function straightens({ base, tip }: LastStep, reading: Reading): boolean {
-  if (!base) return false;
-
-  const stepMeters = metersBetween(base, tip);
-  return stepMeters < straightMeters(reading) && metersBetween(base, reading) > stepMeters;
+function straightens({ lastStep }: Corner, reading: Reading): boolean {
+  if (!lastStep) return false;
+  return lastStep.meters < straightMeters(reading) && lastStep.shortcutMeters > lastStep.meters;
 }

@@ -1,6 +1,6 @@
 import { sumOf } from '../sum-of';
 import type { Fix } from '../types';
-import { metersBetween, secondsBetween } from './geometry';
+import { offsetFrom, secondsBetween, type Offset } from './geometry';
 import type { AnchoredFix } from './jumps';
 import { reportsMoving } from './speeds';
 
@@ -24,7 +24,7 @@ const JITTER_SAMPLES = 15;
 /** A poor signal is assumed until there are enough fixes to tell. */
 const ASSUMED_JITTER = { metersPerSecond: 3, forSeconds: 5 };
 
-type Step = { from: Fix; to: Fix; meters: number; speed: number };
+type Step = { from: Fix; to: Fix; offset: Offset; meters: number; speed: number };
 
 /** Returns a function that takes fixes in time order and gives each one's reading. */
 export function createReader(): (fix: AnchoredFix) => Reading {
@@ -33,13 +33,14 @@ export function createReader(): (fix: AnchoredFix) => Reading {
   let previous: Fix | undefined;
 
   function addStep(from: Fix, to: Fix): void {
-    const meters = metersBetween(from, to);
+    const offset = offsetFrom(from, to);
+    const meters = Math.hypot(offset.eastMeters, offset.northMeters);
     const speed = meters / secondsBetween(from, to);
     const lastStep = steps.at(-1);
     if (lastStep) speedChanges.push(Math.abs(speed - lastStep.speed));
     if (speedChanges.length > JITTER_SAMPLES) speedChanges.shift();
 
-    steps.push({ from, to, meters, speed });
+    steps.push({ from, to, offset, meters, speed });
     while (steps[0] && secondsBetween(steps[0].to, to) >= RECENT_SECONDS) steps.shift();
   }
 
@@ -48,7 +49,7 @@ export function createReader(): (fix: AnchoredFix) => Reading {
     previous = fix;
 
     const seconds = secondsBetween(steps[0]?.from ?? fix, fix);
-    const reachMeters = Math.max(0, ...steps.map((step) => metersBetween(step.from, fix)));
+    const reachMeters = reachOf(steps);
     const isJitterKnown = seconds >= ASSUMED_JITTER.forSeconds;
     return {
       ...fix,
@@ -58,6 +59,19 @@ export function createReader(): (fix: AnchoredFix) => Reading {
       jitter: isJitterKnown ? median(speedChanges) : ASSUMED_JITTER.metersPerSecond,
     };
   };
+}
+
+/** Retraces the steps, which needs no trigonometry, as this runs for every fix. */
+function reachOf(steps: Step[]): number {
+  let east = 0;
+  let north = 0;
+  let furthestSquared = 0;
+  for (const { offset } of [...steps].reverse()) {
+    east += offset.eastMeters;
+    north += offset.northMeters;
+    furthestSquared = Math.max(furthestSquared, east * east + north * north);
+  }
+  return Math.sqrt(furthestSquared);
 }
 
 function meanReportedSpeed(steps: Step[]): number | undefined {

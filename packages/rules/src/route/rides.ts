@@ -11,6 +11,7 @@ const MAX_GAIN_PER_HOP_METERS = 30;
 /** A lead is lost slowly, so that the bursts of stop-and-go traffic add up. */
 const RECOVERY_METERS_PER_SECOND = 1;
 const ON_FOOT_SECONDS = 60;
+const LONGEST_SLOW_START_SECONDS = 300;
 
 /** A time, and the length of all hops up to it. */
 type Moment = { t: number; meters: number };
@@ -43,14 +44,22 @@ export function createRideDetector(): RideDetector {
     const isFast = meters / seconds > MAX_SUSTAINED_SPEED;
     const isStanding = meters / seconds < MIN_MOVING_SPEED;
 
-    if (isFast)
-      pulledAway ??= isOnFootAt(from) ? { t: from.t, meters: hoppedMeters } : footPaceSince;
+    if (isFast && !continuesLastBurst(from)) {
+      pulledAway = isOnFootAt(from) ? { t: from.t, meters: hoppedMeters } : footPaceSince;
+    }
     hoppedMeters += meters;
     leadMeters = Math.max(0, leadMeters + leadGained(meters, seconds));
     if (isFast || isStanding) footPaceSince = { t: to.t, meters: hoppedMeters };
 
     if (isOnFootAt(to)) returnToFoot();
     else if (leadMeters > MAX_LEAD_METERS) rideStart = pulledAway;
+  }
+
+  /** Sprints with standing rests look like traffic, so a drive home takes only the last of them. */
+  function continuesLastBurst(point: RoutePoint): boolean {
+    if (!pulledAway) return false;
+    if (rideStart || leadMeters > 0) return true;
+    return secondsBetween(pulledAway, point) <= LONGEST_SLOW_START_SECONDS;
   }
 
   function isOnFootAt(point: RoutePoint): boolean {

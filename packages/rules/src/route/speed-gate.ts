@@ -30,9 +30,10 @@ export function createSpeedGate(): SpeedGate {
     if (reportsStanding(reading)) return hold(reading);
 
     const wasLull = lastMoving && secondsBetween(lastMoving, reading) <= LONGEST_LULL_SECONDS;
+    const isSecondReport = held.at(-1) === lastMoving;
     lastMoving = reading;
     if (held.length === 0) return [reading];
-    if (wasLull) return [...takeHeld(), reading];
+    if (wasLull || isSecondReport) return [...takeHeld(), reading];
 
     // One report of movement after a long stand can be a blip, so it waits for a second.
     const anchor = anchorOf(takeHeld());
@@ -62,6 +63,7 @@ export function createSpeedGate(): SpeedGate {
     pass,
     takeBackTo(t) {
       held = held.filter((reading) => reading.t <= t);
+      heldLine.takeBackTo(t);
     },
   };
 }

@@ -8,8 +8,8 @@ const STANDING_REACH_METERS = 4;
 /** Turning round halves a runner's reach. Scatter around one spot takes it to about a fifth. */
 const SCATTER_REACH_SHARE = 3 / 8;
 
-/** Rounding the coordinates causes up to this much jitter. */
-const ROUNDING_JITTER = 0.1;
+/** Coordinates are rounded to 11 cm, which alone causes up to this much jitter. */
+const ROUNDING_JITTER = 0.12;
 /** A runner's own changes of speed cause up to this much. */
 const RUNNING_JITTER = 0.3;
 const NOISE_METERS_PER_JITTER = 12;

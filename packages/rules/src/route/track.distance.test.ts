@@ -168,6 +168,12 @@ describe('standing', () => {
     expect(measure(fixes).meters).toBe(0);
   });
 
+  it('is ended by fixes that come only once a minute', () => {
+    const fixes = fixesAlong([standing(120), moving(5000)]);
+
+    expect(measure(fixes.filter((_, second) => second % 60 === 0)).meters).toBe(5000);
+  });
+
   it('keeps a turn during which the phone briefly reports no speed', () => {
     const fixes = fixesAlong([moving(500, 2, 0), moving(500, 2, 180)]);
     fixes.slice(235, 265).forEach((fix) => (fix.speed = 0));

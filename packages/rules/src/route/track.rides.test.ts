@@ -55,6 +55,14 @@ it('leaves out the slow way through a car park at both ends of a ride', () => {
   expect(measure(fixesAlong([moving(1000), ...ride])).meters).toBe(1000);
 });
 
+it('takes at most five minutes of sprints and standing rests for the drive that follows', () => {
+  const sprints = repeat(20, [moving(100, 8), standing(90)]);
+
+  const { meters } = measure(fixesAlong([...sprints, driving(5, 50)]));
+
+  expect(meters).toBeGreaterThanOrEqual(1700);
+});
+
 it('does not take two GPS jumps for a ride', () => {
   const fixes = fixesAlong([moving(2000)]);
   fixes.slice(200, 220).forEach((fix) => (fix.lng += 0.01));
