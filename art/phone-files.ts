@@ -23,7 +23,7 @@ import { stageFrames } from './stages';
 // React Native's Image can only scale smoothly, so what it shows is enlarged beforehand.
 const STILL_ENLARGEMENT = 6;
 
-const ROOM_FOR_EARS = 8;
+const ROOM_FOR_EARS = 9;
 
 const SWATCH = `
   ..%%%%..

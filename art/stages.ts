@@ -139,7 +139,7 @@ function skyOf({ sky, rayCount }: StageArt, time: number): Picture {
 
 function star(index: number, time: number): Layer {
   const [first, second] = scatter(index);
-  const picture = draw(cycled(TWINKLE, index * 3 + time * TWINKLE.length), { o: STAR_COLOR });
+  const picture = draw(cycled(TWINKLE, (index % 7) * 3 + time * TWINKLE.length), { o: STAR_COLOR });
   const reach = Math.floor(picture.width / 2);
   const x = Math.round(first * STAGE.width);
   const y = Math.round(second * (STAGE.footLine - 12)) + 3;
