@@ -17,9 +17,11 @@ export function MonthHeading({ month, units }: MonthHeadingProps): ReactElement 
         <Text variant="label" role="heading">
           {month.name}
         </Text>
-        <Text variant="caption" color="textMuted">
-          {formatCountOf(month.runCount, 'run')} · {formatDistance(month.meters, units)}
-        </Text>
+        {month.runCount > 0 && (
+          <Text variant="caption" color="textMuted">
+            {formatCountOf(month.runCount, 'run')} · {formatDistance(month.meters, units)}
+          </Text>
+        )}
       </Spread>
     </View>
   );

@@ -24,7 +24,7 @@ export function RunEarnings({ run }: { run: Run }): ReactElement | null {
           label={pet.name}
           description={`Grew by ${formatDistance(run.meters, user.units)}`}
           left={<PetPortrait look={lookOf(pet, ownedItems)} size={PICTURE_SIZE} />}
-          right={<GemCount gems={run.gemsAwarded} />}
+          right={<GemCount compact gems={run.gemsAwarded} />}
         />
         {badges
           .filter((badge) => badge.runId === run.id)

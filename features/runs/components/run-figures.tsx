@@ -35,5 +35,5 @@ export function RunFigures({ run, units }: RunFiguresProps): ReactElement {
 
 const styles = StyleSheet.create({
   figures: { gap: Space.lg },
-  others: { flexDirection: 'row', flexWrap: 'wrap', columnGap: Space.xxl, rowGap: Space.md },
+  others: { flexDirection: 'row', flexWrap: 'wrap', columnGap: Space.xl, rowGap: Space.md },
 });

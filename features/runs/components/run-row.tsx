@@ -18,6 +18,7 @@ import { Radius, Size, Space } from '@/constants/theme';
 import type { RunView } from '@/features/account/store/account-view';
 import { useTheme } from '@/hooks/use-theme';
 
+import { Distance } from './distance';
 import { SyncFailureNotice } from './run-notices';
 import { RunTags, tagsOf } from './run-tags';
 import { Spread } from './spread';
@@ -53,9 +54,7 @@ export function RunRow({ run, units, isFirst, isLast }: RunRowProps): ReactEleme
               <Text variant="bodyStrong" color={textColor} numberOfLines={2} style={styles.title}>
                 {title}
               </Text>
-              <Text variant="figure" color={textColor}>
-                {distance}
-              </Text>
+              <Distance meters={run.meters} units={units} color={textColor} />
             </Spread>
             <Spread>
               <Text variant="caption" color="textMuted">

@@ -42,7 +42,8 @@ export function WeekBars({
   return (
     <View
       accessible
-      role="slider"
+      // iOS gives `role="slider"` no adjustable trait.
+      accessibilityRole="adjustable"
       aria-label="Distance by week"
       aria-valuetext={description}
       accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}

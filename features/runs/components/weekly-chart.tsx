@@ -10,6 +10,7 @@ import { Space } from '@/constants/theme';
 
 import { useToday } from '../hooks/use-today';
 import { formatDay, WEEK_COUNT, weeklyDistance, weekName } from '../store/weekly-distance';
+import { Distance } from './distance';
 import { Spread } from './spread';
 import { WeekBars } from './week-bars';
 
@@ -28,7 +29,7 @@ export function WeeklyChart({ runs, units }: { runs: Run[]; units: Units }): Rea
     <Section icon={ChartColumn} title="Last twelve weeks">
       <Card padded>
         <Spread>
-          <Text variant="figure">{distance}</Text>
+          <Distance meters={chosen.meters} units={units} />
           <Text variant="caption" color="textMuted">
             {caption}
           </Text>

@@ -55,7 +55,7 @@ function aboutCounting(before: Run[], after: Run[], units: Units): string[] {
 function aboutPet({ before, after }: Gains['pets'][number], units: Units): string {
   const distance = formatDistance(Math.abs(after.meters - before.meters), units);
   if (after.meters > before.meters) return `${after.name} gains ${distance}.`;
-  return `${after.name} loses ${distance}, but never a form.`;
+  return `${after.name} loses ${distance} and keeps its form.`;
 }
 
 function aboutGems({ gems, gemsMadeUp }: Gains): string[] {
