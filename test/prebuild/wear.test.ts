@@ -25,6 +25,12 @@ describe('the Wear OS module', () => {
     expect(readPrebuilt('wear/build.gradle')).toContain(line);
   });
 
+  it('keeps the fields that Health Services needs in a release build', () => {
+    expect(readPrebuilt('wear/proguard-rules.pro')).toContain(
+      '-keepclassmembers class androidx.health.services.client.proto.** { <fields>; }',
+    );
+  });
+
   it('installs only on a watch', () => {
     expect(manifest()).toContain('<uses-feature android:name="android.hardware.type.watch" />');
   });
