@@ -25,6 +25,8 @@ export type StandInLocation = Location & {
   /** Hands the app these very fixes, as one batch. */
   deliver(fixes: Fix[]): Promise<void>;
   isStarted(): boolean;
+  /** Until the course or recording ends, at the present pace. 0 at its end, and with nobody on it. */
+  msToFinish(): number;
   dropListeners(): void;
 };
 
@@ -88,6 +90,18 @@ export function createStandInLocation(world: {
     return fixes;
   }
 
+  function msToFinish(): number {
+    if (!journey) return 0;
+
+    const { course, secondsPerKm, recording } = conditions.getState();
+    if (recording) {
+      const endsAt = recording.fixes.at(-1)?.t ?? recording.startedAt;
+      return Math.max(0, endsAt - recording.startedAt - journey.elapsedMs);
+    }
+    const metersLeft = Math.max(0, COURSES[course].meters - journey.meters);
+    return Math.ceil((metersLeft * secondsPerKm) / 1000) * FIX_INTERVAL_MS;
+  }
+
   function hasSignal(): boolean {
     const { access, signal } = conditions.getState();
     return access === 'granted' && signal !== 'lost';
@@ -148,6 +162,7 @@ export function createStandInLocation(world: {
     set: conditions.setState,
     deliver: async (fixes) => onFixes?.(fixes),
     isStarted: () => journey !== null,
+    msToFinish,
     dropListeners() {
       onFixes = undefined;
       previews.clear();
