@@ -1,9 +1,10 @@
 import type { PetLook } from '@kilopaw/rules';
-import { BlendColor, Canvas, Group } from '@shopify/react-native-skia';
+import { BlendColor, Group } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { pixelScale, snapToDevice } from '@/components/pixel/pixel-scale';
+import { Canvas } from '@/components/ui/canvas';
 import { useTheme } from '@/hooks/use-theme';
 
 import { FRAME_SIZE, STANDING_HEIGHTS } from '../sprite/sheet-layout';

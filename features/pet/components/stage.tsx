@@ -1,9 +1,10 @@
-import { Canvas, Group } from '@shopify/react-native-skia';
+import { Group } from '@shopify/react-native-skia';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { DerivedValue } from 'react-native-reanimated';
 
 import { pixelScale, snapToDevice } from '@/components/pixel/pixel-scale';
+import { Canvas } from '@/components/ui/canvas';
 import { Radius } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 

@@ -1,5 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect } from 'react';
 import {
   useFrameCallback,
   useReducedMotion,
@@ -7,18 +6,16 @@ import {
   type SharedValue,
 } from 'react-native-reanimated';
 
-import { useDevice } from '@/hooks/use-services';
+import { useIsOnShow } from '@/hooks/use-is-on-show';
 
 /**
  * Counts an animation's cycles on the UI thread. A new rate carries on from the same point, and
  * the count stands still while nobody can see it or motion is reduced.
  */
 export function useCycles(cyclesPerSecond: number): SharedValue<number> {
-  const { lifecycle } = useDevice();
-  const isForeground = useSyncExternalStore(lifecycle.onChange, lifecycle.isForeground);
-  const isFocused = useIsFocused();
+  const isOnShow = useIsOnShow();
   const isMotionReduced = useReducedMotion();
-  const isPlaying = isForeground && isFocused && !isMotionReduced && cyclesPerSecond > 0;
+  const isPlaying = isOnShow && !isMotionReduced && cyclesPerSecond > 0;
 
   const cycles = useSharedValue(0);
   const rate = useSharedValue(cyclesPerSecond);

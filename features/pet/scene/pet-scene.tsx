@@ -1,8 +1,9 @@
 import { runCyclesPerSecond, type Form, type PetLook, type RunMode } from '@kilopaw/rules';
-import { Canvas, Group } from '@shopify/react-native-skia';
+import { Group } from '@shopify/react-native-skia';
 import { useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
+import { Canvas } from '@/components/ui/canvas';
 import { Radius } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
