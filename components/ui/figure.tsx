@@ -11,6 +11,9 @@ const VARIANTS = {
   hero: { value: 'figureHero', unit: 'heading' },
 } satisfies Record<string, { value: TextVariant; unit: TextVariant }>;
 
+// Text that shrinks to fit has its font's own line height, which margins trim to the theme's.
+const MONO_LINE_HEIGHT_EMS = 1.32;
+
 type FigureProps = {
   label: string;
   value: string;
@@ -34,7 +37,8 @@ export function Figure({
 }: FigureProps): ReactElement {
   const variants = VARIANTS[size];
   const { fontSize, lineHeight } = Typography[variants.value];
-  const scaled = { fontSize: fontSize * scale, lineHeight: lineHeight * scale };
+  const excessHeight = fontSize * MONO_LINE_HEIGHT_EMS - lineHeight;
+  const scaled = { fontSize: fontSize * scale, marginVertical: (-excessHeight * scale) / 2 };
   return (
     <View
       accessible

@@ -28,10 +28,13 @@ export function Text({
 }: TextProps): ReactElement {
   const { colors } = useTheme();
   const type = Typography[variant];
+  // A set line height never shrinks. If rounding leaves its box a hair short, iOS finds that no
+  // size fits and draws the text at 4 points.
+  const lineHeight = props.adjustsFontSizeToFit ? undefined : type.lineHeight;
   return (
     <NativeText
       maxFontSizeMultiplier={type.fontSize >= LARGE_FONT_SIZE ? LARGE_TYPE_MAX_SCALE : MAX_SCALE}
-      style={[type, { color: colors[color], textAlign: align }, style]}
+      style={[{ ...type, lineHeight, color: colors[color], textAlign: align }, style]}
       {...props}
     />
   );
