@@ -68,7 +68,7 @@ const RUN: Partial<Pose>[] = [
   { ...heights(1, 0, 1), fore: 'land', hind: 'fold', tailBend: 0, ears: 'tilted' },
   { ...heights(0, -1, -1), fore: 'bear', hind: 'tuck', tailBend: 2, ears: 'up' },
   { ...heights(1, 0, -1), fore: 'push', hind: 'swing', gather: 1, tailBend: 3, ears: 'tilted' },
-  { ...heights(2, 2, 0), fore: 'trail', hind: 'reach', gather: 1, tailBend: 3, ears: 'tilted' },
+  { ...heights(2, 2, 0), fore: 'trail', hind: 'reach', tailBend: 3, ears: 'tilted' },
   { ...heights(0, 1, 0), fore: 'fold', hind: 'land', tailBend: 3, ears: 'tilted' },
   { ...heights(-1, 0, 0), fore: 'tuck', hind: 'bear', tailBend: 2 },
   { ...heights(0, 1, 1), fore: 'swing', hind: 'push', tailBend: 0 },
