@@ -3,12 +3,16 @@ import type { Units } from '@kilopaw/rules';
 import type { System } from '@/device/system/types';
 
 export type StandInSystem = System & {
-  state: { settingsOpenedCount: number; regionUnits: Units };
+  state: { settingsOpenedCount: number; regionUnits: Units; appearance: string };
   openLink(url: string): void;
 };
 
 export function createStandInSystem(newId: () => string): StandInSystem {
-  const state: StandInSystem['state'] = { settingsOpenedCount: 0, regionUnits: 'km' };
+  const state: StandInSystem['state'] = {
+    settingsOpenedCount: 0,
+    regionUnits: 'km',
+    appearance: 'system',
+  };
   const listeners = new Set<(url: string) => void>();
 
   return {
@@ -23,6 +27,9 @@ export function createStandInSystem(newId: () => string): StandInSystem {
       return () => listeners.delete(listener);
     },
     openLink: (url) => listeners.forEach((listener) => listener(url)),
+    setAppearance(mode) {
+      state.appearance = mode;
+    },
     hideSplash: () => undefined,
   };
 }

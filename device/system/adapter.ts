@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
-import { Linking } from 'react-native';
+import { Appearance, Linking } from 'react-native';
 
 import type { System } from './types';
 
@@ -20,6 +20,7 @@ export function createSystem(): System {
       const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
       return () => subscription.remove();
     },
+    setAppearance: (mode) => Appearance.setColorScheme(mode === 'system' ? 'unspecified' : mode),
     hideSplash: () => SplashScreen.hide(),
   };
 }

@@ -9,6 +9,8 @@ export type System = {
   regionUnits(): Units;
   /** Calls back with the link that opened the app, and with each later one. */
   onLink(listener: (url: string) => void): () => void;
+  /** For what the phone draws itself, such as scroll bars and the share sheet. */
+  setAppearance(mode: 'system' | 'light' | 'dark'): void;
   /** The splash screen stays up until this is called. */
   hideSplash(): void;
 };
