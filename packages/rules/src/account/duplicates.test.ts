@@ -48,6 +48,18 @@ it('keeps an imported marathon over a 300 m phone run inside it', () => {
   expect(countedIds(during('phone', 10, 12, { meters: 300 }), marathon)).toEqual(['marathon']);
 });
 
+it('keeps an imported marathon over a phone that measured 300 m in the same four hours', () => {
+  const marathon = imported('marathon', 0, 240, { meters: 42_195 });
+
+  expect(countedIds(during('phone', 0, 240, { meters: 300 }), marathon)).toEqual(['marathon']);
+});
+
+it('keeps a watch’s run over a phone that was left recording at home all day', () => {
+  const watch = during('watch', 10, 70, { source: 'watch' });
+
+  expect(countedIds(during('phone', 0, 600, { meters: 400 }), watch)).toEqual(['watch']);
+});
+
 it('does not let a false start suppress a real run', () => {
   const falseStart = during('false-start', 0, 40, { meters: 50 });
 
@@ -77,8 +89,11 @@ describe('for any pile of overlapping runs', () => {
       fc.nat(120),
       fc.integer({ min: 2, max: 90 }),
       fc.constantFrom('phone', 'import'),
+      fc.constantFrom({}, { meters: 300 }),
     )
-    .map(([id, from, minutes, source]) => during(id, from, from + minutes, { source }));
+    .map(([id, from, minutes, source, distance]) =>
+      during(id, from, from + minutes, { source, ...distance }),
+    );
   const anyPile = fc.uniqueArray(anyRun, { selector: (run) => run.id });
   const forAnyPile = (check) => fc.assert(fc.property(anyPile, check), { seed: 7, numRuns: 300 });
 

@@ -1,5 +1,8 @@
 import type { RunToSettle } from '../types';
 
+/** A recording with under this share of a duplicate's distance all but failed. */
+const FAILED_RECORDING_SHARE = 0.1;
+
 type Contender = {
   run: RunToSettle;
   storedOrder: number;
@@ -16,12 +19,18 @@ export function findDuplicates(runs: RunToSettle[]): Map<string, string> {
   const contested = pairDuplicates(runs).filter((contender) => contender.duplicates.length > 0);
   const undecided = new Set(contested.sort(byPrecedence));
   const keptIdByLoserId = new Map<string, string>();
+  const failed = new Set(contested.filter(hasAllButFailed));
 
-  // A fragment waits for the fuller run's fate. The longest run is no fragment, so this ends.
+  function yieldsTo(contender: Contender, rival: Contender): boolean {
+    if (failed.has(contender) !== failed.has(rival)) return failed.has(contender);
+    return isFragmentOf(contender, rival);
+  }
+
+  // A run waits for the fate of any that it yields to. Yielding never goes in a circle, so this ends.
   while (undecided.size > 0) {
     for (const contender of undecided) {
       const rivals = contender.duplicates.filter((other) => undecided.has(other));
-      if (rivals.some((rival) => isFragmentOf(contender, rival))) continue;
+      if (rivals.some((rival) => yieldsTo(contender, rival))) continue;
 
       undecided.delete(contender);
       for (const rival of rivals) {
@@ -58,6 +67,10 @@ function toContender(run: RunToSettle, storedOrder: number): Contender {
 
 function areDuplicates(a: Contender, b: Contender): boolean {
   return overlapMs(a, b) >= Math.min(windowMs(a), windowMs(b)) / 2;
+}
+
+function hasAllButFailed({ run, duplicates }: Contender): boolean {
+  return duplicates.some((other) => run.meters < other.run.meters * FAILED_RECORDING_SHARE);
 }
 
 function isFragmentOf(part: Contender, whole: Contender): boolean {
