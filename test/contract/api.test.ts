@@ -133,6 +133,15 @@ describe.each([
       expect((await api.putRun(runId, recording)).user.totalMeters).toBeCloseTo(2500, -1);
     });
 
+    it('trims a watch’s recording that arrives after the trim', async () => {
+      await api.putRun(runId, aRecording());
+      await api.trimRun(runId, '2026-06-10T07:15:00.000Z');
+
+      const { run } = await api.putRun(runId, aRecording({ source: 'watch' }));
+
+      expect(run.meters).toBe(2500);
+    });
+
     it('answers 410 to an upload that comes after its deletion', async () => {
       await api.deleteRun(runId);
 

@@ -26,6 +26,7 @@ export type FakeAccount = ReturnType<typeof createFakeAccount>;
 export function createFakeAccount(initial: Account, now: () => string) {
   let account = initial;
   const routes = new Map<string, Recording['route']>();
+  const trimmedEnds = new Map<string, string>();
 
   function settle(changes: Partial<AccountFacts>) {
     account = settleAccount({ ...account, ...changes });
@@ -88,7 +89,8 @@ export function createFakeAccount(initial: Account, now: () => string) {
       return petWithId(id);
     },
 
-    putRun(id: string, recording: Recording) {
+    putRun(id: string, uploaded: Recording) {
+      const recording = trimRecording(uploaded, trimmedEnds.get(id) ?? uploaded.endedAt);
       const { externalId, petId, source, route } = recording;
       if (account.deletedRunIds.includes(id)) refuse('run-deleted');
       if (
@@ -124,6 +126,7 @@ export function createFakeAccount(initial: Account, now: () => string) {
       if (run.source === 'import') refuse('is-an-import');
 
       const trimmed = trimRecording(run, endedAt);
+      if (trimmed !== run) trimmedEnds.set(id, endedAt);
       routes.set(`${id}/${run.source}`, trimmed.route);
       return storeRun({ ...runWithId(id), ...factsOfRecording(trimmed) });
     },

@@ -22,6 +22,8 @@ export type Auth = {
   forget(): Promise<void>;
   /** The server has refused the refresh token. */
   expire(): void;
+  /** Corrects a start that took the last user as signed in because the keychain was locked. */
+  rereadKeychain(): Promise<void>;
 };
 
 type AuthDevice = Pick<Device, 'signIn' | 'storage' | 'tokenStore'>;
@@ -60,11 +62,17 @@ export function createAuth({ device, api }: { device: AuthDevice; api: Api }): A
     const { userId } = store.getState();
     // Signing out must work offline too. The tokens are erased here, and lapse on the server.
     if (userId) await api.asUser(userId).endSession().catch(console.warn);
-    await forget();
+    await tokenStore.clear();
+    await leave();
   }
 
   async function forget(): Promise<void> {
-    await tokenStore.clear();
+    // Tokens that cannot be erased are harmless, as they ended with the account.
+    await tokenStore.clear().catch(console.warn);
+    await leave();
+  }
+
+  async function leave(): Promise<void> {
     await storage.remove([USER_ID_KEY]).catch(console.warn);
     store.setState({ status: 'signed-out', userId: null });
   }
@@ -75,5 +83,14 @@ export function createAuth({ device, api }: { device: AuthDevice; api: Api }): A
     tokenStore.clear().catch(console.warn);
   }
 
-  return { store, ready: open(), signIn, signOut, forget, expire };
+  async function rereadKeychain(): Promise<void> {
+    const before = store.getState();
+    const session = await tokenStore.read();
+    if (before.status !== 'signed-in' || store.getState() !== before) return;
+
+    if (!session) store.setState({ status: 'expired' });
+    else if (session.userId !== before.userId) await enter(session.userId);
+  }
+
+  return { store, ready: open(), signIn, signOut, forget, expire, rereadKeychain };
 }

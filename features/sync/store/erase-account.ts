@@ -1,7 +1,10 @@
 import { ApiError, type UserApi } from '@kilopaw/api-client';
 
 import type { Storage } from '@/device/storage/types';
+import type { Auth } from '@/features/auth/store/auth';
 import { userKey } from '@/features/auth/store/user-key';
+
+const MARK_PREFIX = 'erased/';
 
 /** Resolves only once the account is known to be gone. */
 export async function eraseOnServer(api: UserApi): Promise<void> {
@@ -14,18 +17,29 @@ export async function eraseOnServer(api: UserApi): Promise<void> {
   }
 }
 
-/** Leaves only the account's random id, so that a run still on a watch is not stored later. */
-export async function eraseOnPhone(storage: Storage, userId: string): Promise<void> {
-  await storage.remove(await storage.keysStartingWith(userKey(userId, '')));
-  await storage.set(erasedKey(userId), 'true');
+/**
+ * Leaves only a mark with the account's random id. It keeps a run that is still on a watch from
+ * being stored later, and lets the next start finish an erasure that a kill cut short.
+ */
+export async function eraseOnPhone(storage: Storage, auth: Auth, userId: string): Promise<void> {
+  await storage.set(MARK_PREFIX + userId, 'true').catch(console.warn);
+  await removeTraces(storage, auth, userId);
+}
+
+export async function finishErasures(storage: Storage, auth: Auth): Promise<void> {
+  await auth.ready;
+  for (const mark of await storage.keysStartingWith(MARK_PREFIX)) {
+    await removeTraces(storage, auth, mark.slice(MARK_PREFIX.length));
+  }
 }
 
 export async function wasErased(storage: Storage, userId: string): Promise<boolean> {
-  return (await storage.get(erasedKey(userId))) !== null;
+  return (await storage.get(MARK_PREFIX + userId)) !== null;
 }
 
-function erasedKey(userId: string): string {
-  return `erased/${userId}`;
+async function removeTraces(storage: Storage, auth: Auth, userId: string): Promise<void> {
+  if (auth.store.getState().userId === userId) await auth.forget();
+  await storage.remove(await storage.keysStartingWith(userKey(userId, '')));
 }
 
 async function areTokensRefused(api: UserApi): Promise<boolean> {

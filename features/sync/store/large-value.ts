@@ -1,5 +1,7 @@
 import type { Storage } from '@/device/storage/types';
 
+import { parseStored } from './parse-stored';
+
 // JSON of any size, for a store that cannot read back a value of more than about 2 MB. The key
 // itself holds a head that names the chunks. It is written last, and a new value goes to the slot
 // that the old one does not use, so a kill in mid-write leaves the old value whole.
@@ -25,12 +27,13 @@ export async function writeLargeValue(
   if (oldHead) await storage.remove(chunkKeys(key, oldHead));
 }
 
+/** Resolves to null for a value that is missing or damaged. */
 export async function readLargeValue<Value>(storage: Storage, key: string): Promise<Value | null> {
   const head = await readHead(storage, key);
   if (!head) return null;
 
   const chunks = await Promise.all(chunkKeys(key, head).map((name) => storage.get(name)));
-  return JSON.parse(chunks.join('')) as Value;
+  return parseStored<Value>(key, chunks.join(''));
 }
 
 /** Every key to remove in order to erase the value. */
@@ -40,8 +43,7 @@ export async function keysOfLargeValue(storage: Storage, key: string): Promise<s
 }
 
 async function readHead(storage: Storage, key: string): Promise<Head | null> {
-  const text = await storage.get(key);
-  return text === null ? null : (JSON.parse(text) as Head);
+  return parseStored<Head>(key, await storage.get(key));
 }
 
 function splitIntoChunks(text: string): string[] {

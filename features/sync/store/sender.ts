@@ -1,6 +1,6 @@
 import { ApiError, type UserApi } from '@kilopaw/api-client';
 
-import { deletedRunIdsIn, type QueuedChange, type QueuedUpload } from './changes';
+import { deletedRunIdsIn, uploadsIn, type QueuedChange, type QueuedUpload } from './changes';
 import type { Queue } from './queue';
 
 const ALREADY_STORED = 409;
@@ -28,6 +28,12 @@ export function createSender({ api, queue, isHeld, onEditRefused }: SenderOption
   async function sendWaiting(): Promise<void> {
     const { changes } = queue.store.getState();
     const deletedRunIds = new Set(deletedRunIdsIn(changes));
+    // Read with the deletions, so that a run which is discarded during this attempt stays held.
+    const heldRunIds = new Set(
+      uploadsIn(changes)
+        .map((upload) => upload.runId)
+        .filter(isHeld),
+    );
     const stalledSubjects = new Set<string>();
     const errors: unknown[] = [];
 
@@ -35,7 +41,7 @@ export function createSender({ api, queue, isHeld, onEditRefused }: SenderOption
       const subject = change.kind === 'settings' ? 'settings' : change.runId;
       try {
         if (change.kind !== 'delete' && deletedRunIds.has(subject)) deliveredIds.add(change.id);
-        else if (canGoNow(change, stalledSubjects.has(subject))) await deliver(change);
+        else if (canGoNow(change, heldRunIds, stalledSubjects.has(subject))) await deliver(change);
       } catch (error) {
         if (affectsEveryRequest(error)) throw error;
         errors.push(error);
@@ -45,18 +51,13 @@ export function createSender({ api, queue, isHeld, onEditRefused }: SenderOption
     if (errors.length > 0) throw errors[0];
   }
 
-  function canGoNow(change: QueuedChange, isBehindAnother: boolean): boolean {
-    if (change.kind === 'upload') return !change.failure && !isHeld(change.runId);
-    if (change.kind === 'delete') return true;
-    // An edit needs its run on the server, and must not overtake an earlier edit.
-    return !isBehindAnother;
-  }
-
   async function deliver(change: QueuedChange): Promise<void> {
     const refusal = await refusalOf(change);
-    if (refusal && change.kind === 'upload') return queue.setFailure(change.id, refusal.message);
+    // A refused import can go, since the health store still has it. Our own run is the only copy.
+    const isOwnRun = change.kind === 'upload' && change.recording.source !== 'import';
+    if (refusal && isOwnRun) return queue.setFailure(change.id, refusal.message);
 
-    if (refusal) onEditRefused(refusal.message);
+    if (refusal && change.kind !== 'upload') onEditRefused(refusal.message);
     deliveredIds.add(change.id);
   }
 
@@ -91,6 +92,17 @@ export function createSender({ api, queue, isHeld, onEditRefused }: SenderOption
   }
 
   return { deliveredIds, sendWaiting };
+}
+
+function canGoNow(
+  change: QueuedChange,
+  heldRunIds: Set<string>,
+  isBehindAnother: boolean,
+): boolean {
+  if (change.kind === 'upload') return !change.failure && !heldRunIds.has(change.runId);
+  if (change.kind === 'delete') return true;
+  // An edit needs its run on the server, and must not overtake an earlier edit.
+  return !isBehindAnother;
 }
 
 function isFinalReply(error: unknown): error is ApiError {

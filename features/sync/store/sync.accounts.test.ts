@@ -36,6 +36,18 @@ describe('an expired sign-in', () => {
     expect(authStatusOf(phone)).toBe('expired');
   });
 
+  it('is noticed once a keychain that was locked at the start opens', async () => {
+    const phone = await anExpiredPhoneWithTwoRuns();
+    phone.standIns.tokenStore.setLocked(true);
+    await phone.restart();
+
+    phone.standIns.tokenStore.setLocked(false);
+    phone.standIns.lifecycle.setForeground(true);
+    await phone.settle();
+
+    expect(authStatusOf(phone)).toBe('expired');
+  });
+
   it('uploads its pending runs when the runner signs in again', async () => {
     const phone = await anExpiredPhoneWithTwoRuns();
 
@@ -133,6 +145,29 @@ describe('deleting the account', () => {
 
     await phone.services.sync.deleteAccount();
     await phone.settle();
+
+    expect(tracesOfUser(phone)).toEqual(ONLY_THE_MARK);
+  });
+
+  it('clears the phone even if the keychain is locked by then', async () => {
+    const phone = await aPhone();
+    vi.spyOn(phone.standIns.tokenStore, 'clear').mockRejectedValue(new Error('Locked'));
+
+    await phone.services.sync.deleteAccount();
+    await phone.settle();
+
+    expect(tracesOfUser(phone)).toEqual(['stand-in/keychain', ...ONLY_THE_MARK]);
+  });
+
+  it('is finished at the next start if the app is killed halfway', async () => {
+    const phone = await aPhone();
+    phone.server.switches.refusals = [{ request: 'PUT', code: 'invalid-request' }];
+    await queueRun(phone);
+    vi.spyOn(phone.standIns.storage, 'remove').mockImplementationOnce(async () => phone.kill());
+    void phone.services.sync.deleteAccount();
+    await phone.settle();
+
+    await phone.open();
 
     expect(tracesOfUser(phone)).toEqual(ONLY_THE_MARK);
   });

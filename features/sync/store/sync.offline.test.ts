@@ -90,6 +90,17 @@ describe('when the network returns', () => {
     expect(await phone.services.sync.loadRoute(runId)).toEqual(route);
   });
 
+  it('uploads a run without its route if that was damaged in storage', async () => {
+    const phone = await anOfflinePhone();
+    await queueRun(phone, 10, { route: routeFor(aRecording()) });
+    const [routeKey] = [...phone.disk.values].find(([, value]) => value.includes('"lat"'));
+    phone.disk.values.delete(routeKey);
+
+    await reconnect(phone);
+
+    expect(phone.onServer().runs).toMatchObject([{ meters: 5000, hasRoute: false }]);
+  });
+
   it('gives a pending run the last title typed', async () => {
     const phone = await anOfflinePhone();
     const runId = await queueRun(phone);

@@ -190,6 +190,23 @@ describe('over time', () => {
     expect(syncStatesOn(phone)).toEqual(['synced', 'synced']);
   });
 
+  it('does not upload a run that is discarded while another is on its way', async () => {
+    const phone = await aPhone();
+    const { sync } = phone.services;
+    phone.standIns.network.setOffline(true);
+    await queueRun(phone, 1);
+    const runId = await queueRun(phone, 2, { meters: 50_000 });
+    sync.hold(runId);
+    phone.server.switches.delayMs = 1000;
+    await reconnect(phone);
+
+    await sync.deleteRun(runId);
+    sync.release(runId);
+    await wait(phone, 10);
+
+    expect(phone.onServer().pets).toMatchObject([{ meters: 5000, form: 1 }]);
+  });
+
   it('leaves the server alone once everything is synced', async () => {
     const phone = await aPhone();
     await queueRun(phone);

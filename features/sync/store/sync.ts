@@ -7,7 +7,7 @@ import type { Device } from '@/device/types';
 import type { Auth, AuthState } from '@/features/auth/store/auth';
 
 import { uploadsIn, type Change } from './changes';
-import { eraseOnPhone, eraseOnServer, wasErased } from './erase-account';
+import { eraseOnPhone, eraseOnServer, finishErasures, wasErased } from './erase-account';
 import type { NewChange } from './queue';
 import { loadRoute, uploadsFor, type RunRecording } from './uploads';
 import { createUserSync, NOTHING_SYNCED, type SyncState, type UserSync } from './user-sync';
@@ -132,12 +132,15 @@ export function createSync({ device, api, auth, queryClient }: SyncOptions): Syn
   async function deleteAccount(): Promise<void> {
     const user = currentUser();
     await eraseOnServer(user.api);
-    await auth.forget();
+    await eraseOnPhone(device.storage, auth, user.userId);
     users.delete(user.userId);
-    await eraseOnPhone(device.storage, user.userId);
   }
 
+  finishErasures(device.storage, auth).catch(console.warn);
   auth.store.subscribe(followAuth);
+  store.subscribe(({ problem }) => {
+    if (problem?.code === 'signed-out') auth.rereadKeychain().catch(console.warn);
+  });
   device.network.onReconnect(refresh);
   device.lifecycle.onChange((isForeground) => {
     if (isForeground) void refresh();
