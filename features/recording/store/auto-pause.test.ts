@@ -63,6 +63,16 @@ it('loses under 1% over five lights with noisy fixes and no reported speed', asy
   expect(automatic.live().meters).toBeGreaterThan(plain.live().meters * 0.99);
 });
 
+it('shows the same after a kill as before it', async () => {
+  const phone = await withAutoPause();
+  await phone.goAlong(WITH_A_TRAFFIC_LIGHT, { batchSize: 1, noiseMeters: 2 });
+  const before = phone.live();
+
+  await phone.restart();
+
+  expect(phone.live()).toEqual(before);
+});
+
 it.each(['weak', 'lost'] as const)('does not pause for a %s signal', async (signal) => {
   const phone = await withAutoPause();
   await phone.go();

@@ -1,3 +1,5 @@
+import { createTrack, type Fix } from '@kilopaw/rules';
+
 import { sensorStateOf } from './live-run';
 import type { OpenRun } from './open-run';
 
@@ -9,18 +11,22 @@ const NOTICE_DELAY_MS = { withSpeed: 2000, withoutSpeed: 6000 };
 
 export type AutoControl = { control: 'pause' | 'resume'; at: number };
 
-/** Makes a judge for one run, to be asked after each batch of fixes. */
-export function createAutoPause(run: OpenRun): () => AutoControl | undefined {
+/** Makes a judge for one run, to be given each batch of fixes once the run has taken it. */
+export function createAutoPause(run: OpenRun): (fixes: Fix[]) => AutoControl | undefined {
+  // The run's own track gets a pause's fixes late, so a second one, never resumed, senses motion.
+  const sensor = createTrack(run.header.startedAt);
+  sensor.pause(run.header.startedAt);
   let movedAt = -Infinity;
-  let lastGain = { at: -Infinity, meters: 0 };
 
   function judgeRunning(now: number): AutoControl | undefined {
     // Someone who presses Go or Resume while standing wants the clock to run.
     const hasMoved = movedAt > run.progress().status.switchedAt;
-    const isStanding =
-      run.progress().motion(now) === 'still' && now - movedAt >= LEAST_STANDSTILL_MS;
+    const isStanding = sensor.motion(now) === 'still' && now - movedAt >= LEAST_STANDSTILL_MS;
     if (!hasMoved || !isStanding) return undefined;
-    return { control: 'pause', at: Math.max(lastGain.at, now - LONGEST_UNNOTICED_STANDSTILL_MS) };
+
+    const earliest = now - LONGEST_UNNOTICED_STANDSTILL_MS;
+    const lastGain = run.progress().marksSince(earliest).at(-1);
+    return { control: 'pause', at: lastGain?.t ?? earliest };
   }
 
   function judgeAutoPaused(now: number): AutoControl | undefined {
@@ -33,14 +39,13 @@ export function createAutoPause(run: OpenRun): () => AutoControl | undefined {
     return { control: 'resume', at: now - delayMs };
   }
 
-  return () => {
+  return (fixes) => {
     // The phone may be lying at home while the watch is out running.
     if (run.header.startedBy === 'watch') return undefined;
 
     const now = run.now();
-    if (run.progress().motion(now) === 'moving') movedAt = now;
-    const meters = run.progress().meters();
-    if (meters !== lastGain.meters) lastGain = { at: now, meters };
+    sensor.addFixes(fixes);
+    if (sensor.motion(now) === 'moving') movedAt = now;
 
     const { pausedBy } = run.progress().status;
     if (pausedBy === null) return judgeRunning(now);

@@ -6,6 +6,8 @@ import { identityOf } from './run-log';
 
 const FAR_AHEAD_METERS = 200;
 export const SILENT_AFTER_MS = 15_000;
+// With the wrist down, a Wear OS watch that is in reach can say nothing for 150 s.
+const WATCH_LOST_AFTER_MS = 180_000;
 
 /** What Live run shows beyond the phone's own recording. None of it is stored. */
 export type Surroundings = {
@@ -24,7 +26,7 @@ export function liveRunOf(run: OpenRun, surroundings: Surroundings): LiveRun {
   const progress = run.progress();
   const { pausedBy } = progress.status;
   const watch = watchStateOf(run, surroundings, now);
-  const freshFigures = watch === 'connected' ? surroundings.watch?.figures : undefined;
+  const freshFigures = watch === 'connected' ? freshFiguresIn(surroundings, now) : undefined;
   const pace = progress.currentPace(now) ?? freshFigures?.secondsPerKm ?? null;
 
   return {
@@ -70,11 +72,14 @@ export function sensorStateOf(run: OpenRun, now: number): SensorState {
   return isVague || now - sensedAt > SILENT_AFTER_MS ? 'weak' : 'good';
 }
 
-function watchStateOf(run: OpenRun, surroundings: Surroundings, now: number): LiveRun['watch'] {
-  const { watch, isWatchDisconnected } = surroundings;
-  const { startedBy, startedAt } = run.header;
-  if (!watch && startedBy !== 'watch') return 'none';
+function freshFiguresIn({ watch }: Surroundings, now: number): WatchFigures | undefined {
+  return watch && now - watch.heardAt <= SILENT_AFTER_MS ? watch.figures : undefined;
+}
 
-  const isSilent = now - (watch?.heardAt ?? startedAt) > SILENT_AFTER_MS;
-  return isWatchDisconnected || isSilent ? 'out-of-reach' : 'connected';
+function watchStateOf(run: OpenRun, surroundings: Surroundings, now: number): LiveRun['watch'] {
+  if (!run.progress().status.hasWatch) return 'none';
+
+  const { watch, isWatchDisconnected } = surroundings;
+  const isLost = now - (watch?.heardAt ?? run.header.startedAt) > WATCH_LOST_AFTER_MS;
+  return isWatchDisconnected || isLost ? 'out-of-reach' : 'connected';
 }

@@ -24,11 +24,13 @@ export type OpenRun = Pick<RunClock, 'now' | 'place'> & {
   progress(): RunProgress;
   /** The last moment at which the recorder is known to have been alive. */
   aliveAt(): number;
+  /** Takes fixes whose times have been placed on the run's clock. */
   addFixes(fixes: Fix[]): Promise<void>;
   addSteps(count: number, t?: number): Promise<void>;
   /** All steps from the start up to `t`, as far as the pedometer knows. */
   lookUpSteps(t: number): Promise<number>;
   addControl(control: Control, options: Required<CommandOptions>): Promise<void>;
+  noteWatch(): Promise<void>;
   heartbeat(): Promise<void>;
   erase(): Promise<void>;
 };
@@ -71,10 +73,7 @@ export function openRun(
     now: clock.now,
     place: clock.place,
     aliveAt,
-    addFixes(fixes) {
-      const placed = fixes.map((fix): RunEntry => ({ type: 'fix', ...fix, t: clock.place(fix.t) }));
-      return add(placed.sort((a, b) => a.t - b.t));
-    },
+    addFixes: (fixes) => add(fixes.map((fix) => ({ type: 'fix', ...fix }))),
     addSteps: (count, t = clock.now()) => add([{ type: 'steps', t, count }]),
     lookUpSteps(t) {
       // A pedometer that refuses, its permission gone, must not keep a run from being stopped.
@@ -83,9 +82,12 @@ export function openRun(
         .catch(() => progress.status.stepCount);
     },
     addControl: (type, { at, by }) => add([{ type, t: at, by }]),
+    async noteWatch() {
+      if (!progress.status.hasWatch) await add([{ type: 'watch', t: clock.now() }]);
+    },
     async heartbeat() {
-      if (entries.length === 0 || clock.now() - aliveAt() >= HEARTBEAT_MS)
-        await add([clockEntry()]);
+      const isDue = entries.length === 0 || clock.now() - aliveAt() >= HEARTBEAT_MS;
+      if (isDue) await add([clockEntry()]);
     },
     erase: buffer.erase,
   };

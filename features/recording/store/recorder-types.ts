@@ -69,6 +69,8 @@ export type Recorder = {
   resume(options?: CommandOptions): Promise<void>;
   /** Saves the run. Its upload waits for `keep`. */
   stop(options?: CommandOptions): Promise<void>;
+  /** Whether the phone has measured 200 m at a running pace since that moment. */
+  hasRunOnSince(at: number): Promise<boolean>;
   keep(): Promise<void>;
   discard(): Promise<void>;
   /** For when the runner has just given a permission that the run lacked. */

@@ -52,7 +52,7 @@ export function createRecorder({ device, sync, account }: RecorderParts): Record
   }
 
   function onChange(live: LiveRun): void {
-    if (!shallow(store.getState().live, live)) store.setState({ live });
+    if (session && !shallow(store.getState().live, live)) store.setState({ live });
   }
 
   function onCommand(command: RunCommand): void {
@@ -66,13 +66,22 @@ export function createRecorder({ device, sync, account }: RecorderParts): Record
 
   async function reopen(): Promise<void> {
     await account.ready;
-    if (session || finishedRun) return;
-
     const { view } = account.store.getState();
+    const shownRun = session?.run ?? finishedRun;
+    if (shownRun && shownRun.header.userId === view?.user.id) return;
+
+    await setRunAside();
     const run = view && (await keeper.reopen(view));
     if (run) await goLive(run, view);
     store.setState({ isLoading: false });
     await (run ? restartSensor() : stopSensors(device));
+  }
+
+  /** A watch can start a run during a sign-out. It waits in storage until its owner is back. */
+  async function setRunAside(): Promise<void> {
+    session = undefined;
+    store.setState({ live: null });
+    await keep();
   }
 
   async function restartSensor(): Promise<void> {
@@ -106,8 +115,11 @@ export function createRecorder({ device, sync, account }: RecorderParts): Record
     if (session || !view) return;
     await keep();
 
-    const usesSensors = device.lifecycle.isForeground() && (await tryToStartSensor(device, run));
-    await begin({ ...run, startedBy: 'watch', usesSensors }, view);
+    // The phone's own recording must not claim the time before it joined.
+    const fromNow = { ...run, startedAt: Math.round(device.clock.now()) };
+    const usesSensors =
+      device.lifecycle.isForeground() && (await tryToStartSensor(device, fromNow));
+    await begin({ ...(usesSensors ? fromNow : run), startedBy: 'watch', usesSensors }, view);
   }
 
   async function stop(options?: CommandOptions): Promise<void> {
@@ -172,6 +184,7 @@ export function createRecorder({ device, sync, account }: RecorderParts): Record
     pause: (options) => commands.runExclusive(() => session?.control('pause', options)),
     resume: (options) => commands.runExclusive(() => session?.control('resume', options)),
     stop: (options) => commands.runExclusive(() => stop(options)),
+    hasRunOnSince: (at) => commands.runExclusive(() => session?.hasRunOnSince(at) ?? false),
     keep: () => commands.runExclusive(keep),
     discard: () => commands.runExclusive(discard),
     restartSensor: () => commands.runExclusive(restartSensor),

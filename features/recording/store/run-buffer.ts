@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 
 import type { Storage } from '@/device/storage/types';
 import { userKey } from '@/features/auth/store/user-key';
+import { parseStored } from '@/features/sync/store/parse-stored';
 
 import type { RunEntry, RunHeader, RunLog } from './run-log';
 
@@ -85,13 +86,7 @@ async function readRun(storage: Storage, header: RunHeader, keys: string[]): Pro
 }
 
 async function readJson<Value>(storage: Storage, key: string): Promise<Value | null> {
-  const text = await storage.get(key);
-  try {
-    return JSON.parse(text ?? 'null') as Value | null;
-  } catch (error) {
-    console.warn(`Skipped the damaged value ${key}, to save the rest of the run.`, error);
-    return null;
-  }
+  return parseStored<Value>(key, await storage.get(key));
 }
 
 function prefixOf({ userId, runId }: RunHeader): string {

@@ -170,6 +170,66 @@ describe('a headless start', () => {
   });
 });
 
+describe('a run that reopens paused in a pocket', () => {
+  async function afterBeingDeadFor(seconds: number) {
+    const phone = await oneKilometreIn();
+    phone.standIns.lifecycle.setForeground(false);
+    await leaveDead(phone, seconds);
+    await phone.advance(1);
+    return phone;
+  }
+
+  it('carries on from there if the runner is still running', async () => {
+    const phone = await afterBeingDeadFor(11 * MINUTES);
+
+    await phone.advance(10 * MINUTES);
+
+    expect(await phone.finish()).toMatchObject({ meters: 3000, activeSeconds: 15 * MINUTES });
+  });
+
+  it('stays paused for a walk', async () => {
+    const phone = await afterBeingDeadFor(11 * MINUTES);
+    phone.standIns.location.set({ secondsPerKm: 12 * MINUTES });
+
+    await phone.advance(10 * MINUTES);
+
+    expect(phone.live().pausedBy).toBe('recovery');
+  });
+
+  it('stays paused after more than an hour', async () => {
+    const phone = await afterBeingDeadFor(61 * MINUTES);
+
+    await phone.advance(10 * MINUTES);
+
+    expect(phone.live().pausedBy).toBe('recovery');
+  });
+});
+
+describe('whoever signs in next', () => {
+  async function changeAccount(phone: RecordingPhone) {
+    await phone.services.auth.signOut();
+    await phone.signIn('someone else');
+  }
+
+  it('does not see a run that was under way', async () => {
+    const phone = await oneKilometreIn();
+
+    await changeAccount(phone);
+    await phone.advance(5);
+
+    expect(phone.live()).toBeNull();
+  });
+
+  it('does not see a Summary that was open', async () => {
+    const phone = await oneKilometreIn();
+    await phone.stop();
+
+    await changeAccount(phone);
+
+    expect(phone.state().finished).toBeNull();
+  });
+});
+
 describe('full storage', () => {
   async function fullForTheSecondKilometre() {
     const phone = await oneKilometreIn();

@@ -19,6 +19,8 @@ export type RunEntry =
   /** All steps since the start, paused or not. */
   | { type: 'steps'; t: number; count: number }
   | { type: 'pause' | 'resume' | 'stop'; t: number; by: CommandOrigin }
+  /** A watch was first heard to be recording the run too. */
+  | { type: 'watch'; t: number }
   /** The recorder was alive, and the run's clock this far ahead of the wall clock. */
   | { type: 'clock'; t: number; aheadMs: number };
 
@@ -27,19 +29,19 @@ export type RunLog = { header: RunHeader; entries: RunEntry[] };
 
 /**
  * Adds an entry where it took effect, since a watch's command can arrive late. Returns whether
- * that was before the end. Fixes stay in arrival order, which the distance rule judges them by.
+ * that was before the end, in which case the whole log has to be replayed.
  */
 export function insertEntry(entries: RunEntry[], entry: RunEntry): boolean {
-  const index = entries.findLastIndex((other) => comesBefore(other, entry)) + 1;
+  const index = staysInArrivalOrder(entry)
+    ? entries.length
+    : entries.findLastIndex((other) => other.t <= entry.t) + 1;
   entries.splice(index, 0, entry);
   return index < entries.length - 1;
 }
 
-function comesBefore(other: RunEntry, entry: RunEntry): boolean {
-  if (entry.type === 'fix') return true;
-  // A fix from the very moment of a resume is the first of the new stretch.
-  if (entry.type === 'resume' && other.type === 'fix') return other.t < entry.t;
-  return other.t <= entry.t;
+/** The distance rule judges fixes by their order, and auto-pause acts too often for a replay. */
+function staysInArrivalOrder(entry: RunEntry): boolean {
+  return entry.type === 'fix' || ('by' in entry && entry.by === 'auto-pause');
 }
 
 export function identityOf({ runId, mode, startedAt, petId }: RunHeader): RunIdentity {

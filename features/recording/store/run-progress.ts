@@ -1,8 +1,12 @@
-import { createTrack, type Fix, type Motion, type Recording } from '@kilopaw/rules';
+import { createTrack, type Fix, type Recording } from '@kilopaw/rules';
 
 import type { CommandOrigin } from './recorder-types';
 import type { RunEntry, RunLog } from './run-log';
+import { marksAlong, type Mark } from './running-on';
 import { createStepTally } from './step-tally';
+
+// A pause's fixes wait this long for the track, as auto-pause dates a resume a few seconds back.
+const PAUSED_FIX_WAIT_MS = 10_000;
 
 export type RunStatus = {
   pausedBy: CommandOrigin | null;
@@ -13,6 +17,7 @@ export type RunStatus = {
   sensedAt: number;
   lastFix?: Fix;
   stepCount: number;
+  hasWatch: boolean;
 };
 
 /** Where a run stands after the entries so far. Each entry costs the same, however long the run. */
@@ -23,7 +28,7 @@ export type RunProgress = {
   meters(): number;
   steps(): number;
   currentPace(now: number): number | null;
-  motion(now: number): Motion;
+  marksSince(t: number): Mark[];
   /** For a run that has stopped. */
   toRecording(): Recording;
 };
@@ -39,8 +44,10 @@ export function replayRun({ header, entries }: RunLog): RunProgress {
     switchedAt: startedAt,
     sensedAt: startedAt,
     stepCount: 0,
+    hasWatch: header.startedBy === 'watch',
   };
   let earlierActiveMs = 0;
+  let waitingFixes: Fix[] = [];
 
   function pause(t: number, by: CommandOrigin): void {
     if (!status.pausedBy) {
@@ -54,12 +61,20 @@ export function replayRun({ header, entries }: RunLog): RunProgress {
   function resume(t: number): void {
     if (!status.pausedBy) return;
     meter.resume(t);
+    releaseFixesUpTo(Infinity);
     status.switchedAt = t;
     status.pausedBy = null;
   }
 
+  function releaseFixesUpTo(t: number): void {
+    track.addFixes(waitingFixes.filter((fix) => fix.t <= t));
+    waitingFixes = waitingFixes.filter((fix) => fix.t > t);
+  }
+
   function addFix(fix: Fix): void {
-    track.addFixes([fix]);
+    const isInPause = status.pausedBy !== null && fix.t > status.switchedAt;
+    waitingFixes.push(fix);
+    releaseFixesUpTo(isInPause ? fix.t - PAUSED_FIX_WAIT_MS : fix.t);
     if (fix.t < status.sensedAt) return;
     status.sensedAt = fix.t;
     status.lastFix = fix;
@@ -78,12 +93,18 @@ export function replayRun({ header, entries }: RunLog): RunProgress {
     if (entry.type === 'steps') addSteps(entry.t, entry.count);
     if (entry.type === 'pause' || entry.type === 'stop') pause(entry.t, entry.by);
     if (entry.type === 'resume') resume(entry.t);
+    if (entry.type === 'watch') status.hasWatch = true;
     status.isStopped = entry.type === 'stop';
   }
 
   function activeSeconds(now: number): number {
     const runningMs = status.pausedBy ? 0 : Math.max(0, now - status.switchedAt);
     return Math.floor((earlierActiveMs + runningMs) / 1000);
+  }
+
+  function marksSince(t: number): Mark[] {
+    if (mode === 'indoor') return tally.marks().filter((mark) => mark.t >= t);
+    return marksAlong(track.route().filter((point) => point.t >= t));
   }
 
   function toRecording(): Recording {
@@ -112,7 +133,7 @@ export function replayRun({ header, entries }: RunLog): RunProgress {
     meters: meter.meters,
     steps: tally.steps,
     currentPace: meter.currentPace,
-    motion: track.motion,
+    marksSince,
     toRecording,
   };
 }

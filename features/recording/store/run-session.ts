@@ -1,4 +1,5 @@
 import type { Fix } from '@kilopaw/rules';
+import { Mutex } from 'async-mutex';
 
 import type { Device } from '@/device/types';
 import type { AccountView } from '@/features/account/store/account-view';
@@ -14,9 +15,11 @@ import type {
   WatchFigures,
 } from './recorder-types';
 import type { RecordingPreferences } from './recording-preferences';
+import { createRecoveryResume, recoverFromSleep } from './recover-run';
 import { createRunCues } from './run-cues';
 import { identityOf } from './run-log';
 import { tryToStartSensor } from './run-sensors';
+import { showsRunning } from './running-on';
 
 type SessionParts = {
   device: Device;
@@ -33,6 +36,7 @@ export type RunSession = {
   receiveSteps(count: number): Promise<void>;
   receiveWatchFigures(figures: WatchFigures | null): void;
   control(control: Control, options?: CommandOptions): Promise<void>;
+  hasRunOnSince(at: number): Promise<boolean>;
   /** The system may have ended the sensor, or its permission, while the app was away. */
   restartSensor(): Promise<void>;
   tick(): Promise<void>;
@@ -41,9 +45,17 @@ export type RunSession = {
 export function createRunSession(run: OpenRun, parts: SessionParts): RunSession {
   const { device, preferences } = parts;
   const { header } = run;
+  const countsSteps = header.mode === 'indoor' && header.usesSensors;
   const surroundings: Surroundings = {};
   const judgeAutoPause = createAutoPause(run);
+  const judgeRecoveryResume = createRecoveryResume(run);
   const cue = createRunCues(parts, liveRunOf(run, surroundings));
+  const waking = new Mutex();
+
+  /** Goes before a step, a control or a heartbeat, any of which would hide that the app slept. */
+  function wake(): Promise<void> {
+    return waking.runExclusive(() => recoverFromSleep(run));
+  }
 
   function show(): void {
     const live = liveRunOf(run, surroundings);
@@ -63,45 +75,76 @@ export function createRunSession(run: OpenRun, parts: SessionParts): RunSession 
     // A late stop cuts off whatever followed it, but pauses and resumes have to alternate.
     const earliest = control === 'stop' ? header.startedAt : run.progress().status.switchedAt;
     const at = Math.max(earliest, givenAt);
-    // Steps that have not been reported yet belong to the time before this control.
-    if (header.mode === 'indoor' && header.usesSensors) {
-      void run.addSteps(await run.lookUpSteps(at), at);
-    }
+    if (countsSteps) await addUnreportedSteps(at);
     const stored = run.addControl(control, { at, by });
     if (control !== 'stop') show();
     parts.onCommand({ type: control, run: identityOf(header), at, by });
     await stored;
   }
 
+  async function addUnreportedSteps(upTo: number): Promise<void> {
+    void run.addSteps(await run.lookUpSteps(upTo), upTo);
+  }
+
+  async function hasRunOnSince(at: number): Promise<boolean> {
+    await wake();
+    const since = run.place(at);
+    if (countsSteps) {
+      await addUnreportedSteps(since);
+      await addUnreportedSteps(run.now());
+    }
+    return showsRunning(run.progress().marksSince(since));
+  }
+
+  async function autoPause(fixes: Fix[]): Promise<void> {
+    const verdict = preferences.store.getState().autoPause ? judgeAutoPause(fixes) : undefined;
+    if (verdict) await apply(verdict.control, verdict.at, 'auto-pause');
+  }
+
+  async function endUnseenRecoveryPause(fixes: Fix[]): Promise<void> {
+    if (run.progress().status.pausedBy !== 'recovery' || device.lifecycle.isForeground()) return;
+    const runningSince = judgeRecoveryResume(fixes);
+    if (runningSince !== undefined) await apply('resume', runningSince, 'recovery');
+  }
+
   return {
     run,
-    async receiveFixes(fixes) {
+    async receiveFixes(stampedFixes) {
+      const fixes = stampedFixes
+        .map((fix) => ({ ...fix, t: run.place(fix.t) }))
+        .sort((a, b) => a.t - b.t);
       const stored = run.addFixes(fixes);
       show();
-      const verdict = preferences.store.getState().autoPause ? judgeAutoPause() : undefined;
-      if (verdict) await apply(verdict.control, verdict.at, 'auto-pause');
-      await stored;
+      await Promise.all([stored, autoPause(fixes), endUnseenRecoveryPause(fixes)]);
     },
-    receiveSteps(count) {
+    async receiveSteps(count) {
+      await wake();
       const stored = run.addSteps(count);
       show();
-      return stored;
+      await stored;
     },
     receiveWatchFigures(figures) {
       surroundings.isWatchDisconnected = figures === null;
-      if (figures) surroundings.watch = { figures, heardAt: run.now() };
+      if (figures) {
+        surroundings.watch = { figures, heardAt: run.now() };
+        void run.noteWatch();
+      }
       show();
     },
-    control: (control, { at, by = 'runner' } = {}) =>
-      apply(control, at === undefined ? run.now() : run.place(at), by),
+    async control(control, { at, by = 'runner' } = {}) {
+      await wake();
+      await apply(control, at === undefined ? run.now() : run.place(at), by);
+    },
+    hasRunOnSince,
     async restartSensor() {
       if (!header.usesSensors || !device.lifecycle.isForeground()) return;
       surroundings.isSensorBlocked = !(await tryToStartSensor(device, header));
       show();
     },
-    tick() {
+    async tick() {
       show();
-      return run.heartbeat();
+      await wake();
+      await run.heartbeat();
     },
   };
 }

@@ -90,6 +90,28 @@ it('ends at the last running step when reopened after a day of pottering about',
   expect(await phone.finish()).toMatchObject({ steps: 5100, activeSeconds: 1800 });
 });
 
+it('ends at the last running step when the app wakes after a day of pottering about', async () => {
+  const phone = await onATreadmill(170);
+  phone.standIns.steps.set({ isScreenLocked: true });
+  await phone.advance(30 * MINUTES, 20);
+
+  phone.standIns.steps.set({ stepsPerMinute: 6 });
+  await phone.advance(24 * HOURS, 5 * MINUTES);
+  phone.services.recorder.tick();
+  phone.standIns.steps.set({ isScreenLocked: false });
+
+  expect(await phone.finish()).toMatchObject({ steps: 5100, activeSeconds: 1800 });
+});
+
+it('keeps two hours of running during which the app was asleep', async () => {
+  const phone = await onATreadmill(170);
+  phone.standIns.steps.set({ isScreenLocked: true });
+
+  await phone.advance(2 * HOURS, 60);
+
+  expect(await phone.finish()).toMatchObject({ steps: 20_400, activeSeconds: 2 * HOURS });
+});
+
 it('takes the pace from the last few steps', async () => {
   const phone = await onATreadmill(120);
   await phone.advance(5 * MINUTES);

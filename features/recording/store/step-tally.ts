@@ -1,4 +1,6 @@
-import { metersForSteps, paceOf } from '@kilopaw/rules';
+import { DEFAULT_STRIDE_METERS, metersForSteps, paceOf } from '@kilopaw/rules';
+
+import type { Mark } from './running-on';
 
 // Pedometers report in bursts up to ten seconds apart.
 const PACE_WINDOW_MS = 15_000;
@@ -12,11 +14,14 @@ export type StepTally = {
   resume(t: number): void;
   steps(): number;
   meters(): number;
+  /** At the default stride, since a runner's longer one would make a walk look like a run. */
+  marks(): Mark[];
   /** Seconds per kilometre just now, or null when standing or paused. */
   currentPace(now: number): number | null;
 };
 
 export function createStepTally(startedAt: number, strideMeters: number): StepTally {
+  const marks: Mark[] = [];
   let steps = 0;
   let isPaused = false;
   let recent = [{ t: startedAt, steps }];
@@ -25,6 +30,7 @@ export function createStepTally(startedAt: number, strideMeters: number): StepTa
     add(t, newSteps) {
       if (isPaused) return;
       steps += newSteps;
+      marks.push({ t, meters: steps * DEFAULT_STRIDE_METERS });
       const windowStart = recent.findLastIndex((moment) => moment.t <= t - PACE_WINDOW_MS);
       recent = [...recent.slice(Math.max(0, windowStart)), { t, steps }];
     },
@@ -37,6 +43,7 @@ export function createStepTally(startedAt: number, strideMeters: number): StepTa
     },
     steps: () => steps,
     meters: () => metersForSteps(steps, strideMeters),
+    marks: () => marks,
     currentPace(now) {
       const first = recent[0];
       const last = recent.at(-1);

@@ -14,7 +14,7 @@ import {
 } from '../protocol/run-state';
 import type { KnownRuns } from './known-runs';
 import type { Publisher } from './publisher';
-import { keepUpWithWatch, steerRecorder } from './steer-recorder';
+import { keepUpWithWatch, resumeIfRunOn, steerRecorder } from './steer-recorder';
 
 /** Keeps the phone's recorder and the watch in one run, in one state. */
 export type RunMirror = {
@@ -89,7 +89,7 @@ export function createRunMirror(dependencies: Dependencies): RunMirror {
     if (heard.ownerId !== signedInId()) return heard;
 
     const known = await knownRuns.find(heard.ownerId, heard.runId);
-    const settled = known ? settle(known, heard) : heard;
+    const settled = await resumeIfRunOn(recorder, known ? settle(known, heard) : heard);
     if (!known || !isSameState(known, settled)) await knownRuns.remember(settled);
     await keepUpWithWatch(recorder, settled, known);
     return settled;

@@ -1,6 +1,6 @@
 import type { Recorder } from '@/features/recording/store/recorder-types';
 
-import { isSameState, type RunState } from '../protocol/run-state';
+import { afterCommand, isSameState, type RunState } from '../protocol/run-state';
 
 /** Brings the recorder into a settled state, if that state is about its live run. */
 export async function steerRecorder(recorder: Recorder, run: RunState): Promise<void> {
@@ -9,7 +9,18 @@ export async function steerRecorder(recorder: Recorder, run: RunState): Promise<
   const options = { at: run.changedAt, by: 'watch' } as const;
   if (run.status === 'running') await recorder.resume(options);
   if (run.status === 'paused') await recorder.pause(options);
-  if (run.status === 'stopped') await recorder.stop(options);
+  // A runner who ran on with the phone ended only the watch's part of the run.
+  if (run.status === 'stopped' && !(await recorder.hasRunOnSince(run.changedAt))) {
+    await recorder.stop(options);
+  }
+}
+
+/** Running on with the phone, after a pause that it has yet to hear of, counts as a resume. */
+export async function resumeIfRunOn(recorder: Recorder, run: RunState): Promise<RunState> {
+  const { live } = recorder.store.getState();
+  const wouldPausePhone = run.status === 'paused' && live?.runId === run.runId && !live.pausedBy;
+  const hasRunOn = wouldPausePhone && (await recorder.hasRunOnSince(run.changedAt));
+  return hasRunOn ? afterCommand(run, 'running', run.changedAt) : run;
 }
 
 /** Acts on a state that the watch has sent. `known` is the run's state before the message. */
