@@ -32,6 +32,17 @@ describe('a workout', () => {
     ]);
   });
 
+  it.each([0, -5, NaN, 3_600_000])(
+    'takes its whole hour for an active time of %d s',
+    async (activeSeconds) => {
+      const phone = await anImportingPhone();
+
+      await importWorkouts(phone, { startedAt: NOW - HOUR, endedAt: NOW, activeSeconds });
+
+      expect(phone.onServer().runs).toMatchObject([{ activeSeconds: 3600, counted: true }]);
+    },
+  );
+
   it('is an indoor run when it was on a treadmill', async () => {
     const phone = await anImportingPhone();
 
@@ -125,6 +136,7 @@ describe('what is skipped', () => {
     ['own-watch', { sourceId: 'app.kilopaw' }],
     ['unfinished', { endedAt: NOW + HOUR }],
     ['no-distance', { meters: 0 }],
+    ['no-distance', { meters: NaN, startedAt: NOW - HOUR, endedAt: NOW }],
   ])('keeps a workout on the phone as %s for %o', async (reason, workout) => {
     const phone = await anImportingPhone();
 
@@ -145,6 +157,37 @@ describe('what is skipped', () => {
     await importWorkouts(phone, ...oldWorkouts);
 
     expect(phone.onServer()).toMatchObject({ pets: [{ meters: 0 }], runs: [] });
+  });
+});
+
+describe('a workout that the server refuses', () => {
+  async function afterARefusal() {
+    const phone = await anImportingPhone();
+    phone.server.switches.refusals = [{ request: 'PUT', code: 'invalid-request' }];
+    await importWorkouts(phone, {});
+    await checkForImports(phone);
+    return phone;
+  }
+
+  it('is not counted on the phone either', async () => {
+    expect((await afterARefusal()).view().runs).toEqual([]);
+  });
+
+  it('is listed as skipped', async () => {
+    expect(importStateOf(await afterARefusal()).skipped).toMatchObject([{ reason: 'refused' }]);
+  });
+
+  it('is not sent again by each check', async () => {
+    expect(uploads(await afterARefusal())).toHaveLength(1);
+  });
+
+  it('is offered again at the next start', async () => {
+    const phone = await afterARefusal();
+    phone.server.switches.refusals = [];
+
+    await phone.restart();
+
+    expect(totalMeters(phone)).toBe(10_000);
   });
 });
 
@@ -219,6 +262,17 @@ describe('a check', () => {
     await importWorkouts(second, { id: 'w1' });
 
     expect(uploads(second)).toHaveLength(1);
+  });
+
+  it('gives this phone’s workouts to no guest who has import on at home', async () => {
+    const phone = await anImportingPhone();
+    const guest = phone.server.seed('guest', { user: { healthImport: true } });
+    await importWorkouts(phone, {});
+
+    await phone.services.auth.signOut();
+    await phone.signIn('guest');
+
+    expect(guest.get().runs).toEqual([]);
   });
 
   it('gives nothing to the next runner who signs in while the store is answering', async () => {

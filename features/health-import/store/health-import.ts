@@ -39,6 +39,8 @@ type Dependencies = {
 export function createHealthImport({ device, sync, account }: Dependencies): HealthImport {
   const store = createStore<ImportState>(() => initialImportState(null));
   const checksByUserId = new Map<string, Promise<void>>();
+  // A workout that was sent and is not in the account was refused. The next start tries it again.
+  const sentWorkoutIds = new Set<string>();
   let logLoaded = Promise.resolve();
 
   function importingView(userId: string | null): AccountView | null {
@@ -63,7 +65,10 @@ export function createHealthImport({ device, sync, account }: Dependencies): Hea
   async function importNewWorkouts(userId: string, firstPet: PetFacts): Promise<void> {
     await logLoaded;
     const now = device.clock.now();
-    const reading = await readStore(device.health, lookBackTo(store.getState().log, firstPet, now));
+    const reading = await readStore(device.health, {
+      since: lookBackTo(store.getState().log, firstPet, now),
+      hasConsent: store.getState().log.wasTurnedOnHere === true,
+    });
     // The runner may have signed out, or turned import off, while the store was answering.
     const view = importingView(userId);
     if (!view) return;
@@ -72,9 +77,14 @@ export function createHealthImport({ device, sync, account }: Dependencies): Hea
     const { importable, skipped } = siftWorkouts(reading.workouts, firstPet, now);
     const hasFoundAny = reading.workouts.some(isFromAnotherApp);
     const problem = reading.mayBeRefused && !hasFoundAny ? 'nothing-visible' : null;
+    const unsent: Workout[] = [];
+    for (const workout of notYetImported(importable, view.runs)) {
+      if (sentWorkoutIds.has(workout.id)) skipped.push({ workout, reason: 'refused' });
+      else unsent.push(workout);
+    }
     store.setState({ problem, skipped });
 
-    const countedIds = await queue(userId, notYetImported(importable, view.runs));
+    const countedIds = await queue(userId, unsent);
     if (store.getState().userId !== userId) return;
     const log = withArrivals(store.getState().log, countedIds, view.pets);
     await updateLog({ ...log, checkedAt: now, foundAt: hasFoundAny ? now : log.foundAt });
@@ -84,6 +94,7 @@ export function createHealthImport({ device, sync, account }: Dependencies): Hea
   async function queue(userId: string, workouts: Workout[]): Promise<string[]> {
     if (workouts.length === 0) return [];
 
+    workouts.forEach((workout) => sentWorkoutIds.add(workout.id));
     const recordings = workouts.map((workout) => ({
       runId: device.system.newId(),
       recording: toRecording(workout, device.clock),
@@ -96,7 +107,9 @@ export function createHealthImport({ device, sync, account }: Dependencies): Hea
   }
 
   async function turnOn(): Promise<void> {
+    await logLoaded;
     const { userId } = store.getState();
+    await updateLog({ wasTurnedOnHere: true });
     const problem = await askForAccess(device.health);
     if (store.getState().userId !== userId) return;
     store.setState({ problem: problem === 'not-granted' ? 'refused' : problem });
@@ -135,6 +148,7 @@ export function createHealthImport({ device, sync, account }: Dependencies): Hea
     const userId = view?.user.id ?? null;
     if (userId !== store.getState().userId) {
       store.setState(initialImportState(userId));
+      sentWorkoutIds.clear();
       if (userId) logLoaded = loadLog(userId);
       void check();
     } else if (view?.user.healthImport !== previous?.user.healthImport) {

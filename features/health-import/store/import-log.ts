@@ -16,6 +16,8 @@ const arrivalsSchema = z.object({
 });
 
 const importLogSchema = z.object({
+  /** The system's permission is the phone's, so a guest's account must not import on it alone. */
+  wasTurnedOnHere: z.boolean().optional(),
   checkedAt: z.number().optional(),
   /** When the store last showed another app's workout, which proves that we could read it. */
   foundAt: z.number().optional(),
@@ -51,7 +53,7 @@ export async function readImportLog(storage: Storage, userId: string): Promise<I
   try {
     return importLogSchema.parse(JSON.parse((await storage.get(logKey(userId))) ?? '{}'));
   } catch {
-    // Without its log, the next check just looks all the way back to the first adoption.
+    // Without its log, the phone offers access again and looks back to the first adoption.
     return {};
   }
 }

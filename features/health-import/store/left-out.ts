@@ -41,6 +41,7 @@ function explainSkip(reason: SkipReason, units: Units): string {
     'typed-in': 'It was typed in by hand. Only recorded runs grow a pet.',
     unfinished: 'It has not ended yet. It will be imported once it has.',
     'no-distance': 'It has no distance yet. It will be imported once it has one.',
+    refused: 'Its distance or times are outside what Kilopaw can store.',
   };
   return explanations[reason];
 }

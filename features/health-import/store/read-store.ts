@@ -9,8 +9,10 @@ export type StoreProblem =
 
 type Reading = { problem: StoreProblem } | { workouts: Workout[]; mayBeRefused: boolean };
 
-export function readStore(health: HealthSource, since: number): Promise<Reading> {
-  return inTime(readIfAllowed(health, since)).catch((error) => ({ problem: problemOf(error) }));
+type Query = { since: number; hasConsent: boolean };
+
+export function readStore(health: HealthSource, query: Query): Promise<Reading> {
+  return inTime(readIfAllowed(health, query)).catch((error) => ({ problem: problemOf(error) }));
 }
 
 /** Resolves to what stands in the way of reading workouts afterwards, if anything. */
@@ -25,9 +27,10 @@ export async function askForAccess(health: HealthSource): Promise<StoreProblem |
   }
 }
 
-async function readIfAllowed(health: HealthSource, since: number): Promise<Reading> {
+async function readIfAllowed(health: HealthSource, { since, hasConsent }: Query): Promise<Reading> {
   const permission = await health.permissionState();
   if (!allowsReading(permission)) return { problem: permission };
+  if (!hasConsent) return { problem: 'not-granted' };
 
   const workouts = await health.listWorkouts(since);
   return { workouts, mayBeRefused: permission === 'undisclosed' };

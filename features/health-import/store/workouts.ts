@@ -7,7 +7,7 @@ import type { Workout } from '@/device/health/types';
 const OWN_APP_IDS = ['app.kilopaw', 'app.kilopaw.watch'];
 
 export type SkipReason =
-  'own-watch' | 'before-adoption' | 'typed-in' | 'unfinished' | 'no-distance';
+  'own-watch' | 'before-adoption' | 'typed-in' | 'unfinished' | 'no-distance' | 'refused';
 
 export type SkippedWorkout = { workout: Workout; reason: SkipReason };
 
@@ -49,9 +49,19 @@ export function toRecording(workout: Workout, clock: Clock): Recording {
     startedAt: new Date(workout.startedAt).toISOString(),
     endedAt: new Date(workout.endedAt).toISOString(),
     utcOffsetMinutes: workout.utcOffsetMinutes ?? clock.utcOffsetMinutes(workout.startedAt),
-    activeSeconds: Math.round(workout.activeSeconds),
-    meters: Math.round(workout.meters),
+    activeSeconds: Math.round(activeSecondsOf(workout)),
+    meters: hasDistance(workout) ? Math.round(workout.meters) : 0,
   };
+}
+
+/** Another app wrote this figure. One that cannot be true gives way to the workout's whole time. */
+function activeSecondsOf({ startedAt, endedAt, activeSeconds }: Workout): number {
+  const wholeSeconds = (endedAt - startedAt) / 1000;
+  return activeSeconds > 0 ? Math.min(activeSeconds, wholeSeconds) : wholeSeconds;
+}
+
+function hasDistance({ meters }: Workout): boolean {
+  return Number.isFinite(meters) && meters > 0;
 }
 
 function reasonToSkip(workout: Workout, firstPet: PetFacts, now: number): SkipReason | undefined {
@@ -60,6 +70,6 @@ function reasonToSkip(workout: Workout, firstPet: PetFacts, now: number): SkipRe
   if (endedBeforeAdoption({ endedAt }, firstPet)) return 'before-adoption';
   if (workout.isTypedIn) return 'typed-in';
   if (workout.endedAt > now) return 'unfinished';
-  if (workout.meters <= 0) return 'no-distance';
+  if (!hasDistance(workout)) return 'no-distance';
   return undefined;
 }
