@@ -45,11 +45,11 @@ export function WelcomeScreen({ scene }: { scene: ReactNode }): ReactElement {
     >
       {scene}
       <View style={styles.pitch}>
-        <Text variant="label" color="accent">
+        <Text variant="heading" color="accent">
           Kilopaw
         </Text>
         <Text variant="display" role="heading">
-          A friend who grows as you run.
+          {'A friend who grows\nas you run.'}
         </Text>
         <Text color="textMuted">
           It keeps your pace and grows only from distance you really cover. No ads, no chores and no

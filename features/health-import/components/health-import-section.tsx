@@ -30,11 +30,9 @@ export function HealthImportSection(): ReactElement {
     <Section icon={HeartPulse} title="Health import">
       <Card>
         <SwitchRow
-          label="Import runs from other apps"
+          label="Import runs"
           description={
-            isAsking
-              ? `Waiting for ${health.name}…`
-              : `Runs that reach ${health.name} grow your pet. Each counts once.`
+            isAsking ? `Waiting for ${health.name}…` : `From other apps, through ${health.name}.`
           }
           value={isOn}
           disabled={isAsking}

@@ -57,7 +57,7 @@ it('keeps a way to the settings after a refusal on a new phone', async () => {
   await press('Allow access');
   await meanwhile(() => phone.standIns.lifecycle.setForeground(true));
 
-  expect(screen.getByRole('button', { name: 'Open settings' })).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Open Settings' })).toBeVisible();
 });
 
 it('does not offer access twice to a runner who said not now', async () => {

@@ -50,7 +50,7 @@ function wordingsFor(store: string): Record<ImportProblem, Wording> {
     refused: {
       title: 'Access was not allowed',
       message: `Nothing is imported until Kilopaw may read exercise and distance. Allow both in ${store}, then try again.`,
-      openLabel: 'Open settings',
+      openLabel: 'Open Settings',
     },
     'not-granted': {
       title: 'Keep importing on this phone?',

@@ -24,7 +24,7 @@ export function DataSection(): ReactElement {
         <Row
           label="Export everything"
           description={
-            isPending ? 'Gathering your runs…' : 'A zip of your account, with each route as GPX'
+            isPending ? 'Gathering your runs…' : 'A zip of your account, with each route as GPX.'
           }
           right={
             isPending ? (
@@ -38,7 +38,7 @@ export function DataSection(): ReactElement {
         />
         <Row
           label="Privacy"
-          description="What is stored, and where"
+          description="What is stored, and where."
           onPress={() => navigation.navigate('Privacy')}
         />
       </Card>

@@ -10,11 +10,11 @@ import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { Space } from '@/constants/theme';
 import { useUnits } from '@/features/account/hooks/use-account';
+import { NotSavedNotice } from '@/features/sync/components/not-saved-notice';
 
 import { useAppearance, useAppearanceMode } from '../hooks/use-appearance';
 import { useUpdateSettings } from '../hooks/use-update-settings';
 import type { AppearanceMode } from '../store/appearance';
-import { NotSavedNotice } from './not-saved-notice';
 
 const LABEL_WIDTH = 72;
 const MIN_TOGGLE_WIDTH = 216;

@@ -11,9 +11,9 @@ import { Text } from '@/components/ui/text';
 import { Space } from '@/constants/theme';
 import { useAccount } from '@/features/account/hooks/use-account';
 import { PetPicker } from '@/features/pet/components/pet-picker';
+import { NotSavedNotice } from '@/features/sync/components/not-saved-notice';
 
 import { useUpdateSettings } from '../hooks/use-update-settings';
-import { NotSavedNotice } from './not-saved-notice';
 import { PetStoryRow } from './pet-story-row';
 
 export function PetsSection(): ReactElement {

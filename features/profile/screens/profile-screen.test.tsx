@@ -106,7 +106,7 @@ describe('display', () => {
 
     await press('Dark', 'radio');
 
-    expect(screen.getByText(/could not save that choice/)).toBeVisible();
+    expect(screen.getByText(/could not save that/)).toBeVisible();
   });
 });
 
@@ -143,7 +143,7 @@ describe('health import', () => {
     const openSettings = jest.spyOn(phone.standIns.health, 'openSettings');
 
     await toggleImport();
-    await press('Open settings');
+    await press('Open Settings');
 
     expect(screen.getByRole('switch', { name: /Import runs/ })).not.toBeChecked();
     expect(openSettings).toHaveBeenCalled();

@@ -25,7 +25,7 @@ export function ProfileScreen(): ReactElement {
     <Screen>
       <ScreenHeader
         title="Profile"
-        subtitle={`In good company since ${format(user.createdAt, 'MMMM yyyy')}.`}
+        subtitle={`In good company since ${format(user.createdAt, 'MMMM yyyy')}`}
       />
       <BeltCard />
       <PetsSection />

@@ -58,6 +58,11 @@ export const ON_THE_PHONE: PrivacyFact[] = [
     description:
       'Your account’s id, your pet’s name and look, and your units and stride, until you sign out.',
   },
+  {
+    label: 'Between watch and phone',
+    description:
+      'Out of Bluetooth range, a Wear OS watch can send a run, with its route, through Google Play services.',
+  },
 ];
 
 export const YOUR_SAY: PrivacyFact[] = [

@@ -10,7 +10,7 @@ import type { LiveRun } from '../store/recorder-types';
 
 // They are read at arm's length, so the figures take all the room that a larger phone has.
 const SMALLEST_PHONE = { width: 320, height: 568 };
-const LARGEST_SCALE = 1.22;
+const LARGEST_SCALE = 1.34;
 
 export function LiveFigures({ live }: { live: LiveRun }): ReactElement {
   const units = useUnits();

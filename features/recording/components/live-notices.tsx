@@ -69,7 +69,7 @@ function BlockedSensorNotice({ mode }: { mode: RunMode }): ReactElement {
   if (access !== 'granted') return <AccessNotice mode={mode} access={access} />;
   return (
     <Notice tone="danger" title="Measuring has stopped" message="Your run so far is safe.">
-      <Button compact label="Try again" onPress={() => void recorder.restartSensor()} />
+      <Button compact label="Retry" onPress={() => void recorder.restartSensor()} />
     </Notice>
   );
 }

@@ -5,11 +5,11 @@ import { useStore } from 'zustand';
 
 import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { Card } from '@/components/ui/card';
-import { Notice } from '@/components/ui/notice';
 import { Row } from '@/components/ui/row';
 import { Section } from '@/components/ui/section';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { useAccount } from '@/features/account/hooks/use-account';
+import { NotSavedNotice } from '@/features/sync/components/not-saved-notice';
 
 import { useRecorder } from '../hooks/use-recorder';
 import { readStride, strideFigure } from '../store/stride-input';
@@ -44,12 +44,7 @@ export function RecordingSettings(): ReactElement {
           onPress={() => setIsEditingStride(true)}
         />
       </Card>
-      {update.isError && (
-        <Notice
-          tone="danger"
-          message="This phone could not store that, so it lasts only until Kilopaw closes."
-        />
-      )}
+      {update.isError && <NotSavedNotice />}
       <BottomSheet
         visible={isEditingStride}
         title="Stride"

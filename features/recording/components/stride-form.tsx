@@ -2,8 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
-import { Notice } from '@/components/ui/notice';
 import { TextField } from '@/components/ui/text-field';
+import { NotSavedNotice } from '@/features/sync/components/not-saved-notice';
 import { useSync } from '@/features/sync/hooks/use-sync';
 
 import type { StrideInput } from '../store/stride-input';
@@ -53,12 +53,7 @@ export function StrideForm(props: StrideFormProps): ReactElement {
         onChangeText={change}
         onSubmitEditing={submit}
       />
-      {save.isError && (
-        <Notice
-          tone="danger"
-          message="This phone could not store it. Free some space and try again."
-        />
-      )}
+      {save.isError && <NotSavedNotice />}
       <Button label="Save" loading={save.isPending} onPress={submit} />
     </>
   );

@@ -12,9 +12,9 @@ import { useSyncStatus } from '@/features/sync/hooks/use-sync-status';
 
 import { useRecorderState } from '../hooks/use-recorder';
 
-const SYNCED = { icon: CloudCheck, words: 'Synced to your account' };
+const SYNCED = { icon: CloudCheck, words: 'Synced to your account.' };
 const OFFLINE = { icon: CloudOff, words: 'Saved. It syncs once you are online.' };
-const HELD = { icon: CloudUpload, words: 'Saved. It syncs when you are done.' };
+const HELD = { icon: CloudUpload, words: 'Saved on this phone.' };
 
 export function SummarySyncState({ run }: { run: RunView }): ReactElement | null {
   const { isOffline } = useSyncStatus();

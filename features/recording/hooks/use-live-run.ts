@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 
+import { useIsOnShow } from '@/hooks/use-is-on-show';
 import { useDevice } from '@/hooks/use-services';
 
 import type { LiveRun } from '../store/recorder-types';
@@ -13,13 +14,15 @@ export function useLiveRun(): LiveRun | null {
   const { keepAwake } = useDevice();
   const recorder = useRecorder();
   const live = useRecorderState((state) => state.live);
+  const isOnShow = useIsOnShow();
   const isIndoor = live?.mode === 'indoor';
 
   useEffect(() => {
+    if (!isOnShow) return undefined;
     recorder.tick();
     const timer = setInterval(recorder.tick, TICK_MS);
     return () => clearInterval(timer);
-  }, [recorder]);
+  }, [isOnShow, recorder]);
 
   // Without GPS to keep it running, iOS suspends a locked app, which silences its cues.
   useEffect(() => (isIndoor ? keepAwake.hold() : undefined), [isIndoor, keepAwake]);

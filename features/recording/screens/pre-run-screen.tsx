@@ -35,7 +35,7 @@ export function PreRunScreen(): ReactElement {
       header={
         <ScreenHeader
           title="New run"
-          subtitle={activePet && `${activePet.name} is ready when you are`}
+          subtitle={activePet && `${activePet.name} is ready when you are.`}
           onBack={() => navigation.goBack()}
         />
       }

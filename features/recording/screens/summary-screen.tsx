@@ -27,6 +27,7 @@ function Summary({ finished }: { finished: FinishedRun }): ReactElement {
 
   return (
     <Screen
+      contentStyle={styles.content}
       footer={
         <View style={styles.actions}>
           <DiscardButton hadWatch={finished.hadWatch} />
@@ -58,6 +59,7 @@ function Summary({ finished }: { finished: FinishedRun }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  content: { gap: Space.lg },
   heading: { gap: Space.sm },
   actions: { flexDirection: 'row', gap: Space.sm },
   done: { flex: 1 },

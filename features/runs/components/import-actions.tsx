@@ -5,8 +5,8 @@ import type { ReactElement } from 'react';
 
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
-import { Notice } from '@/components/ui/notice';
 import { Row } from '@/components/ui/row';
+import { NotSavedNotice } from '@/features/sync/components/not-saved-notice';
 
 import { useEditRun } from '../hooks/use-edit-run';
 
@@ -18,18 +18,18 @@ const HIDE = {
 const SHOW = { icon: Eye, label: 'Show run', description: 'Counts it in your totals again.' };
 
 export function ImportActions({ run }: { run: Run }): ReactElement {
-  const { edit, failure } = useEditRun(run.id);
+  const edit = useEditRun(run.id);
   const { icon, label, description } = run.hidden ? SHOW : HIDE;
 
   return (
     <>
-      {failure !== undefined && <Notice tone="danger" message={failure} />}
+      {edit.isError && <NotSavedNotice />}
       <Card>
         <Row
           label={label}
           description={description}
           left={<Icon icon={icon} />}
-          onPress={() => edit({ hidden: !run.hidden })}
+          onPress={() => edit.mutate({ hidden: !run.hidden })}
         />
       </Card>
     </>

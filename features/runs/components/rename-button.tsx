@@ -5,13 +5,13 @@ import { useState, type ReactElement } from 'react';
 import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
-import { Notice } from '@/components/ui/notice';
 import { TextField } from '@/components/ui/text-field';
+import { NotSavedNotice } from '@/features/sync/components/not-saved-notice';
 
 import { useEditRun } from '../hooks/use-edit-run';
 
 export function RenameButton({ run }: { run: Run }): ReactElement {
-  const { edit, isSaving, failure } = useEditRun(run.id);
+  const edit = useEditRun(run.id);
   const [isOpen, setIsOpen] = useState(false);
   // Kept outside the sheet, so that closing it by accident loses nothing typed.
   const [draft, setDraft] = useState<string>();
@@ -25,7 +25,7 @@ export function RenameButton({ run }: { run: Run }): ReactElement {
   }
 
   function save(): void {
-    if (title.success) edit({ title: title.data }, finish);
+    if (title.success) edit.mutate({ title: title.data }, { onSuccess: finish });
   }
 
   return (
@@ -43,8 +43,8 @@ export function RenameButton({ run }: { run: Run }): ReactElement {
           onChangeText={setDraft}
           onSubmitEditing={save}
         />
-        {failure !== undefined && <Notice tone="danger" message={failure} />}
-        <Button label="Save" loading={isSaving} onPress={save} />
+        {edit.isError && <NotSavedNotice />}
+        <Button label="Save" loading={edit.isPending} onPress={save} />
       </BottomSheet>
     </>
   );

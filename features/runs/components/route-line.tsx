@@ -1,8 +1,9 @@
 import type { RoutePoint } from '@kilopaw/rules';
-import { Canvas, Circle, Group, Path } from '@shopify/react-native-skia';
+import { Circle, Group, Path } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Canvas } from '@/components/ui/canvas';
 import { Space } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 

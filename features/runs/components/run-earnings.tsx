@@ -1,16 +1,16 @@
-import { BADGES, formatDistance, lookOf, type Run } from '@kilopaw/rules';
+import { BADGES, type Run } from '@kilopaw/rules';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { GemCount } from '@/components/pixel/gem-count';
 import { Card } from '@/components/ui/card';
 import { Row } from '@/components/ui/row';
 import { Section } from '@/components/ui/section';
+import { Space } from '@/constants/theme';
 import { useAccount } from '@/features/account/hooks/use-account';
 import { Medal } from '@/features/badges/components/medal';
-import { PetPortrait } from '@/features/pet/components/pet-portrait';
 
-const PICTURE_SIZE = 56;
+import { GAIN_PICTURE_POINTS, PetGain } from './pet-gain';
 
 export function RunEarnings({ run }: { run: Run }): ReactElement | null {
   const { user, pets, badges, ownedItems } = useAccount();
@@ -20,12 +20,9 @@ export function RunEarnings({ run }: { run: Run }): ReactElement | null {
   return (
     <Section icon={Sparkles} title="Earned">
       <Card>
-        <Row
-          label={pet.name}
-          description={`Grew by ${formatDistance(run.meters, user.units)}`}
-          left={<PetPortrait look={lookOf(pet, ownedItems)} size={PICTURE_SIZE} />}
-          right={<GemCount compact gems={run.gemsAwarded} />}
-        />
+        <View style={styles.pet}>
+          <PetGain pet={pet} runs={[run]} />
+        </View>
         {badges
           .filter((badge) => badge.runId === run.id)
           .map(({ code }) => (
@@ -33,10 +30,14 @@ export function RunEarnings({ run }: { run: Run }): ReactElement | null {
               key={code}
               label={BADGES[code].name}
               description={BADGES[code].requirement(user.units)}
-              left={<Medal code={code} size={PICTURE_SIZE} />}
+              left={<Medal code={code} size={GAIN_PICTURE_POINTS} />}
             />
           ))}
       </Card>
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  pet: { paddingHorizontal: Space.lg, paddingVertical: Space.md },
+});

@@ -11,7 +11,7 @@ import { RouteFrame } from './route-frame';
 import { RouteLine } from './route-line';
 import { Splits } from './splits';
 
-const ROUTE_HEIGHT = 240;
+const ROUTE_HEIGHT = 220;
 
 /** A run's route, loaded on demand. Nothing for a run that has none. */
 export function RunRoute({ run }: { run: Run }): ReactElement | null {
@@ -23,7 +23,7 @@ export function RunRoute({ run }: { run: Run }): ReactElement | null {
     <RouteFrame height={ROUTE_HEIGHT}>
       {error ? (
         <EmptyState title="The route did not load" message={error.message}>
-          <Button compact variant="secondary" label="Try again" onPress={() => void refetch()} />
+          <Button compact variant="secondary" label="Retry" onPress={() => void refetch()} />
         </EmptyState>
       ) : (
         <ActivityIndicator aria-label="Loading the route" />

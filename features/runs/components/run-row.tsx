@@ -20,7 +20,7 @@ import { useTheme } from '@/hooks/use-theme';
 
 import { Distance } from './distance';
 import { SyncFailureNotice } from './run-notices';
-import { RunTags, tagsOf } from './run-tags';
+import { RunTags, tagLabelsOf } from './run-tags';
 import { Spread } from './spread';
 
 type RunRowProps = { run: RunView; units: Units; isFirst: boolean; isLast: boolean };
@@ -34,7 +34,6 @@ export function RunRow({ run, units, isFirst, isLast }: RunRowProps): ReactEleme
   const distance = formatDistance(run.meters, units);
   const time = formatDuration(run.activeSeconds);
   const pace = formatPace(paceOf(run), units);
-  const tagLabels = tagsOf(run).map((tag) => tag.label);
   const paint = { backgroundColor: colors.card, borderColor: colors.border };
   const textColor = run.counted ? 'text' : 'textMuted';
 
@@ -45,7 +44,7 @@ export function RunRow({ run, units, isFirst, isLast }: RunRowProps): ReactEleme
     >
       <TouchableRipple
         role="button"
-        aria-label={[title, start, distance, time, pace, ...tagLabels].join(', ')}
+        aria-label={[title, start, distance, time, pace, ...tagLabelsOf(run)].join(', ')}
         onPress={() => navigation.navigate('RunDetail', { runId: run.id })}
       >
         <View style={styles.content}>

@@ -6,7 +6,7 @@ import { ScreenHeader } from '@/components/ui/screen-header';
 import { Space } from '@/constants/theme';
 import { useAccount } from '@/features/account/hooks/use-account';
 
-import { BestsGrid } from './bests-grid';
+import { BestsStrip } from './bests-strip';
 import { WeeklyChart } from './weekly-chart';
 
 /** What stands above the list: the title and, once a run counts, the weeks and the bests. */
@@ -20,11 +20,11 @@ export function RunsOverview(): ReactElement {
     <View style={styles.overview}>
       <ScreenHeader title="Runs" subtitle={`${distance} in ${formatCountOf(runCount, 'run')}`} />
       <WeeklyChart runs={runs} units={user.units} />
-      <BestsGrid runs={runs} units={user.units} />
+      <BestsStrip runs={runs} units={user.units} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  overview: { gap: Space.xl },
+  overview: { gap: Space.lg },
 });

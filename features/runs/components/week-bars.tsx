@@ -1,7 +1,8 @@
-import { Canvas, RoundedRect } from '@shopify/react-native-skia';
+import { RoundedRect } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 
+import { Canvas } from '@/components/ui/canvas';
 import { Space } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 

@@ -12,6 +12,5 @@ export function useRunRoute(run: Run): UseQueryResult<RoutePoint[]> {
     queryFn: () => sync.loadRoute(run.id),
     enabled: run.hasRoute,
     staleTime: Infinity,
-    networkMode: 'always',
   });
 }

@@ -15,5 +15,5 @@ export function useShareGpx(run: Run): UseMutationResult<void, Error, void> {
     await sharing.share({ name: `kilopaw-${start}.gpx`, mimeType: 'application/gpx+xml', bytes });
   }
 
-  return useMutation({ mutationFn: share, networkMode: 'always' });
+  return useMutation({ mutationFn: share });
 }

@@ -31,7 +31,6 @@ export function useTrim(run: Run, route: RoutePoint[] | undefined, onTrimmed: ()
   const save = useMutation({
     mutationFn: () => sync.change((api) => api.trimRun(run.id, endAt(position))),
     onSuccess: onTrimmed,
-    networkMode: 'always',
   });
   const preview = trimRecording({ ...run, route }, endAt(previewPosition));
   return { position, lastPosition, moveTo, preview, save };

@@ -57,7 +57,7 @@ describe('the detail', () => {
     await openDetail(OUTDOOR);
 
     expect(screen.getByText('Biscuit')).toBeOnTheScreen();
-    expect(screen.getByLabelText('30 gems')).toBeOnTheScreen();
+    expect(screen.getByText('+30 gems')).toBeOnTheScreen();
     expect(screen.getByText('First run')).toBeOnTheScreen();
   });
 
@@ -106,7 +106,7 @@ describe('the route', () => {
     await screen.findByText('The route did not load');
 
     phone.server.switches.offline = false;
-    await press('Try again');
+    await press('Retry');
 
     expect(await screen.findByLabelText('Route')).toBeOnTheScreen();
   });
@@ -202,7 +202,7 @@ describe('deleting', () => {
     await press('Delete run');
     await press('Delete');
 
-    expect(await screen.findByText(/could not store the change/)).toBeOnTheScreen();
+    expect(await screen.findByText(/could not save that/)).toBeOnTheScreen();
   });
 });
 

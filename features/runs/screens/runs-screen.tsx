@@ -58,7 +58,7 @@ function NoRuns(): ReactElement {
     <EmptyState
       picture={<PetPortrait look={lookOf(pet, ownedItems)} size={PORTRAIT_SIZE} />}
       title="No runs yet."
-      message={`${pet.name} is ready whenever you are.`}
+      message={`${pet.name} is ready when you are.`}
     >
       <Button label="Go for a run" onPress={() => navigation.navigate('PreRun')} />
     </EmptyState>

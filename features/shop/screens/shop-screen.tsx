@@ -1,5 +1,4 @@
 import { formatCountOf, ITEM_KINDS, ITEMS, type ItemCode } from '@kilopaw/rules';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -38,7 +37,9 @@ export function ShopScreen(): ReactElement {
     <View style={styles.header}>
       <ScreenHeader
         title="Shop"
-        subtitle="Tap an item to try it on."
+        subtitle={
+          isOffline ? 'Buying and equipping need a connection.' : 'Tap an item to try it on.'
+        }
         right={<GemCount gems={user.gems} />}
       />
       <Preview name={fitting.pet.name} look={fitting.look} />
@@ -52,12 +53,6 @@ export function ShopScreen(): ReactElement {
 
   return (
     <Screen header={header} onRefresh={sync.refresh} contentStyle={styles.content}>
-      {isOffline && (
-        <Notice
-          icon={CloudOff}
-          message="Buying and equipping need a connection. You can still try things on."
-        />
-      )}
       {user.gemsOwed > 0 && (
         <Notice
           message={`Your next runs first make up ${formatCountOf(user.gemsOwed, 'gem')}, spent from a run that no longer counts.`}

@@ -47,7 +47,7 @@ describe('the watch section of Profile', () => {
     await meanwhile(() => watchLink.deliverToInbox('run.json', writeMessage(message, 0)));
     storage.setFull(false);
 
-    await press('Try again');
+    await press('Retry');
 
     expect(screen.queryByText('A run is waiting on your watch')).toBeNull();
   });

@@ -10,6 +10,7 @@ import { Row } from '@/components/ui/row';
 import { Section } from '@/components/ui/section';
 import { SwitchRow } from '@/components/ui/switch-row';
 import type { WatchConnection } from '@/device/watch-link/types';
+import { NotSavedNotice } from '@/features/sync/components/not-saved-notice';
 
 import { useWatch } from '../hooks/use-watch';
 import { hasWatchApp, type InboxProblem } from '../store/watch-state';
@@ -17,7 +18,7 @@ import { hasWatchApp, type InboxProblem } from '../store/watch-state';
 const CONNECTION_ROWS: Record<WatchConnection, { label: string; description: string }> = {
   unpaired: {
     label: 'No watch paired',
-    description: 'With Kilopaw on an Apple Watch or a Wear OS watch, your phone can stay at home.',
+    description: 'With Kilopaw on your watch, your phone can stay at home.',
   },
   'not-installed': {
     label: 'Not on your watch yet',
@@ -62,12 +63,7 @@ export function WatchSection(): ReactElement {
           />
         )}
       </Card>
-      {choose.isError && (
-        <Notice
-          tone="danger"
-          message="This phone could not store that, so it lasts only until Kilopaw closes."
-        />
-      )}
+      {choose.isError && <NotSavedNotice />}
       {inboxProblem && (
         <Notice
           tone="warning"
@@ -75,7 +71,7 @@ export function WatchSection(): ReactElement {
           message={PROBLEM_MESSAGES[inboxProblem]}
         >
           {inboxProblem === 'not-stored' && (
-            <Button compact variant="secondary" label="Try again" onPress={watch.refresh} />
+            <Button compact variant="secondary" label="Retry" onPress={watch.refresh} />
           )}
         </Notice>
       )}

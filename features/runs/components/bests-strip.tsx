@@ -2,7 +2,7 @@ import type { Run, Units } from '@kilopaw/rules';
 import { useNavigation } from '@react-navigation/native';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import { Section } from '@/components/ui/section';
@@ -12,13 +12,19 @@ import { useTheme } from '@/hooks/use-theme';
 
 import { personalBests } from '../store/personal-bests';
 
-export function BestsGrid({ runs, units }: { runs: Run[]; units: Units }): ReactElement {
+/** On one line, so that the newest run still shows below it. */
+export function BestsStrip({ runs, units }: { runs: Run[]; units: Units }): ReactElement {
   const { colors } = useTheme();
   const navigation = useNavigation();
 
   return (
     <Section icon={Trophy} title="Personal bests">
-      <View style={styles.grid}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.strip}
+        contentContainerStyle={styles.bests}
+      >
         {personalBests(runs, units).map(({ name, figure, runId }) => (
           <TouchableRipple
             key={name}
@@ -36,13 +42,14 @@ export function BestsGrid({ runs, units }: { runs: Run[]; units: Units }): React
             </View>
           </TouchableRipple>
         ))}
-      </View>
+      </ScrollView>
     </Section>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: Space.sm },
-  best: { flexGrow: 1, minWidth: '31%', borderRadius: Radius.card },
-  words: { alignItems: 'center', padding: Space.sm, gap: Space.xxs },
+  strip: { marginHorizontal: -Space.gutter },
+  bests: { flexGrow: 1, paddingHorizontal: Space.gutter, gap: Space.sm },
+  best: { flexGrow: 1, borderRadius: Radius.card },
+  words: { paddingHorizontal: Space.lg, paddingVertical: Space.sm, gap: Space.xxs },
 });
