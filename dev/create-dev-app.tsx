@@ -23,7 +23,7 @@ export async function createDevApp({ clockSpeed = 1, ...host }: DevAppOptions): 
     fetch: (input, init) => fetch(input, init),
     newId: randomUUID,
   });
-  const timeFlow = startTimeFlow(standIns.clock, disk, clockSpeed);
+  const timeFlow = startTimeFlow(standIns, disk, clockSpeed);
   const { App, services } = createApp(standIns);
 
   return {

@@ -1,18 +1,15 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { initialWindowMetrics } from 'react-native-safe-area-context';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ThemeProvider } from '@/app/theme-provider';
-import { Text } from '@/components/ui/text';
 import { Space } from '@/constants/theme';
 import { ServicesContext, type Services } from '@/hooks/use-services';
-import { useTheme } from '@/hooks/use-theme';
 
 import { DevPanel, type DevPanelProps } from './dev-panel';
+import { DevStrip, STRIP_HEIGHT } from './dev-strip';
 
 // The same width as in public/index.html.
 const SIDE_BY_SIDE_WIDTH = 860;
-const STRIP_HEIGHT = 28 + (initialWindowMetrics?.insets.top ?? 0);
 
 type DevFrameProps = DevPanelProps & { services: Services; children: ReactNode };
 
@@ -25,7 +22,13 @@ export function DevFrame({ services, children, ...panel }: DevFrameProps): React
     <View style={styles.frame}>
       <ServicesContext value={services}>
         <ThemeProvider>
-          {!isWide && <Strip isOpen={isOpen} onPress={() => setIsOpen(!isOpen)} />}
+          {!isWide && (
+            <DevStrip
+              timeFlow={panel.timeFlow}
+              isOpen={isOpen}
+              onToggle={() => setIsOpen(!isOpen)}
+            />
+          )}
           {(isWide || isOpen) && (
             <View style={isWide ? styles.beside : styles.over}>
               <DevPanel {...panel} />
@@ -40,28 +43,9 @@ export function DevFrame({ services, children, ...panel }: DevFrameProps): React
   );
 }
 
-function Strip({ isOpen, onPress }: { isOpen: boolean; onPress: () => void }): ReactElement {
-  const { colors } = useTheme();
-  return (
-    <Pressable
-      role="button"
-      onPress={onPress}
-      style={[styles.strip, { backgroundColor: colors.track }]}
-    >
-      <Text variant="tag">{isOpen ? 'Back to the app' : 'Dev controls'}</Text>
-    </Pressable>
-  );
-}
-
 const styles = StyleSheet.create({
   frame: { flex: 1 },
   app: { flex: 1, overflow: 'hidden' },
-  strip: {
-    height: STRIP_HEIGHT,
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    paddingBottom: 6,
-  },
   beside: {
     position: 'absolute',
     top: 0,

@@ -7,6 +7,7 @@ import { useTheme } from '@/hooks/use-theme';
 
 import type { StandIns } from '../stand-ins';
 import type { TimeFlow } from '../time-flow';
+import { ClockControls } from './clock-controls';
 import { HealthControls } from './health-controls';
 import { LocationControls } from './location-controls';
 import { PhoneControls } from './phone-controls';
@@ -27,7 +28,8 @@ export function DevPanel({ standIns, timeFlow }: DevPanelProps): ReactElement {
         title="Dev controls"
         subtitle="The world around the phone. Reloading kills the app."
       />
-      <PhoneControls standIns={standIns} timeFlow={timeFlow} />
+      <ClockControls standIns={standIns} timeFlow={timeFlow} />
+      <PhoneControls standIns={standIns} />
       <LocationControls standIns={standIns} />
       <StepsControls standIns={standIns} />
       <HealthControls standIns={standIns} />

@@ -1,28 +1,15 @@
-import { format } from 'date-fns/format';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { Card } from '@/components/ui/card';
-import { PillToggle } from '@/components/ui/pill-toggle';
 import { Section } from '@/components/ui/section';
 import { SwitchRow } from '@/components/ui/switch-row';
-import { Text } from '@/components/ui/text';
 
 import type { StandIns } from '../stand-ins';
-import type { TimeFlow } from '../time-flow';
 
-const SPEEDS = [0, 1, 10, 60, 600].map((speed) => ({ value: speed, label: `${speed}×` }));
-
-export function PhoneControls({
-  standIns,
-  timeFlow,
-}: {
-  standIns: StandIns;
-  timeFlow: TimeFlow;
-}): ReactElement {
+export function PhoneControls({ standIns }: { standIns: StandIns }): ReactElement {
   const { network, lifecycle, storage } = standIns;
-  const { speed, now } = useStore(timeFlow);
   const { isOffline } = useStore(network.store);
   const [isLocked, setIsLocked] = useState(!lifecycle.isForeground());
   const [isFull, setIsFull] = useState(storage.isFull());
@@ -38,21 +25,7 @@ export function PhoneControls({
   }
 
   return (
-    <Section
-      icon={Smartphone}
-      title="Phone and clock"
-      right={
-        <Text variant="figureSmall" color="textMuted">
-          {format(now, 'd MMM HH:mm:ss')}
-        </Text>
-      }
-    >
-      <PillToggle
-        label="Clock speed"
-        options={SPEEDS}
-        value={speed}
-        onChange={(value) => timeFlow.setState({ speed: value })}
-      />
+    <Section icon={Smartphone} title="Phone">
       <Card>
         <SwitchRow label="Offline" value={isOffline} onChange={network.setOffline} />
         <SwitchRow label="Screen locked" value={isLocked} onChange={lockScreen} />

@@ -1,21 +1,17 @@
 import { formatCountOf, formatDistance, formatDuration } from '@kilopaw/rules';
 import WatchIcon from 'lucide-react-native/icons/watch';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
-import { Space } from '@/constants/theme';
 
 import type { StandIns } from '../stand-ins';
 import type { StandInWatchLink } from '../stand-ins/watch-link';
 import type { WatchAppState } from '../stand-ins/watch/watch-app';
 import { figuresOf } from '../stand-ins/watch/workout';
-
-type Actions = Record<string, () => void>;
+import { ActionButtons, type Actions } from './action-buttons';
 
 export function WatchLinkControls({ standIns }: { standIns: StandIns }): ReactElement {
   const watch = standIns.watchLink;
@@ -26,11 +22,7 @@ export function WatchLinkControls({ standIns }: { standIns: StandIns }): ReactEl
     <Section icon={WatchIcon} title="Watch">
       <Card padded>
         <Text variant="caption">{describeFace(state)}</Text>
-        <View style={styles.buttons}>
-          {Object.entries(actions).map(([label, action]) => (
-            <Button key={label} compact variant="secondary" label={label} onPress={action} />
-          ))}
-        </View>
+        <ActionButtons actions={actions} />
       </Card>
     </Section>
   );
@@ -64,7 +56,3 @@ function describeFace({ pairing, runner, workout, outbox }: WatchAppState): stri
   if (outbox.length > 0) return `${formatCountOf(outbox.length, 'run')} waiting for the phone.`;
   return runner ? `Showing ${runner.petName}. Nothing to send.` : 'Not set up. Adopt a pet first.';
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: Space.sm },
-});
