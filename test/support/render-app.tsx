@@ -1,13 +1,12 @@
-import { setTimeout } from 'node:timers';
-
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { Root } from '@/app/create-app';
 
 import { aPhone, settle, type Phone, type PhoneOptions } from './phone';
 
-// The tab navigator finishes a change on a timer of its own.
-const TAB_CHANGE_MS = 60;
+// Navigators, lists and Live run set timers. Real ones would render at any moment, outside `act`.
+// These pass only while a `findBy` waits.
+jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
 
 /** The whole app on a new phone, at its first screen. */
 export async function renderApp(options?: PhoneOptions): Promise<Phone> {
@@ -36,5 +35,5 @@ export async function press(name: string | RegExp, role = 'button') {
 
 export async function openTab(name: 'Home' | 'Runs' | 'Badges' | 'Shop' | 'Profile') {
   fireEvent.press(screen.getByTestId(`tab-${name}`));
-  await meanwhile(() => new Promise((resolve) => setTimeout(resolve, TAB_CHANGE_MS)));
+  await act(settle);
 }
