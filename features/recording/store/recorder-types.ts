@@ -7,7 +7,7 @@ import type { RecordingPreferences } from './recording-preferences';
 
 export type RunIdentity = { runId: string; mode: RunMode; startedAt: number; petId?: string };
 
-/** `recovery` is the pause that a run reopens with after the recorder was dead for long. */
+/** `recovery` is the recorder itself, as when it reopens a run paused after being dead for long. */
 export type CommandOrigin = 'runner' | 'watch' | 'auto-pause' | 'recovery';
 
 /** A command takes effect now, and is the runner's, unless it says otherwise. */

@@ -52,7 +52,7 @@ export function createRecorder({ device, sync, account }: RecorderParts): Record
   }
 
   function onChange(live: LiveRun): void {
-    if (session && !shallow(store.getState().live, live)) store.setState({ live });
+    if (!shallow(store.getState().live, live)) store.setState({ live });
   }
 
   function onCommand(command: RunCommand): void {
@@ -70,18 +70,14 @@ export function createRecorder({ device, sync, account }: RecorderParts): Record
     const shownRun = session?.run ?? finishedRun;
     if (shownRun && shownRun.header.userId === view?.user.id) return;
 
-    await setRunAside();
+    // A watch can start a run during a sign-out. It is saved for its owner, and shown to nobody else.
+    await stop({ by: 'recovery' });
+    await keep();
+
     const run = view && (await keeper.reopen(view));
     if (run) await goLive(run, view);
     store.setState({ isLoading: false });
     await (run ? restartSensor() : stopSensors(device));
-  }
-
-  /** A watch can start a run during a sign-out. It waits in storage until its owner is back. */
-  async function setRunAside(): Promise<void> {
-    session = undefined;
-    store.setState({ live: null });
-    await keep();
   }
 
   async function restartSensor(): Promise<void> {

@@ -205,6 +205,17 @@ describe('a run that reopens paused in a pocket', () => {
   });
 });
 
+it('saves a run that is under way at a sign-out for its owner, even with full storage', async () => {
+  const phone = await oneKilometreIn();
+  phone.standIns.storage.setFull(true);
+  await phone.advance(5 * MINUTES);
+
+  await phone.services.auth.signOut();
+  await phone.signIn();
+
+  expect(phone.onServer().runs).toMatchObject([{ meters: 2000 }]);
+});
+
 describe('whoever signs in next', () => {
   async function changeAccount(phone: RecordingPhone) {
     await phone.services.auth.signOut();
