@@ -21,7 +21,6 @@ export type RootRoutes = {
 };
 
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation's way to type useNavigation
   namespace ReactNavigation {
     interface RootParamList extends RootRoutes {}
   }
