@@ -20,7 +20,11 @@ export type LocalStart = {
 
 /** The calendar and clock where the run started, whatever time zone is asking. */
 export function localStart(run: RunStart): LocalStart {
-  const shifted = new Date(Date.parse(run.startedAt) + run.utcOffsetMinutes * MINUTE_MS);
+  return localTime(Date.parse(run.startedAt), run.utcOffsetMinutes);
+}
+
+export function localTime(epochMs: number, utcOffsetMinutes: number): LocalStart {
+  const shifted = new Date(epochMs + utcOffsetMinutes * MINUTE_MS);
   return {
     dayNumber: Math.floor(shifted.getTime() / DAY_MS),
     year: shifted.getUTCFullYear(),

@@ -24,6 +24,13 @@ it('counts one of two runs that overlap by exactly half', () => {
   expect(countedIds(imported('a', 0, 40), imported('b', 20, 60))).toEqual(['a']);
 });
 
+it('counts one of two copies of a workout that ends as it starts', () => {
+  const noLength = { endedAt: new Date(SEVEN_AM).toISOString() };
+  const copies = [imported('a', 0, 40, noLength), imported('b', 0, 40, noLength)];
+
+  expect(countedIds(...copies)).toEqual(['a']);
+});
+
 it('keeps our own recording over a later import', () => {
   expect(countedIds(during('own', 0, 40), imported('other', 2, 41))).toEqual(['own']);
 });

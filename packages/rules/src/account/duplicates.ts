@@ -1,25 +1,27 @@
-import type { RunToSettle } from '../types';
+import type { TimedRun } from './timed-run';
 
 /** A recording with under this share of a duplicate's distance all but failed. */
 const FAILED_RECORDING_SHARE = 0.1;
 
-type Contender = {
-  run: RunToSettle;
+type Contender = TimedRun & {
   storedOrder: number;
-  startMs: number;
-  endMs: number;
-  duplicates: Contender[];
+  /** The place, in start order, of the earliest run that is under way when this one starts. */
+  firstUnderWay: number;
 };
 
 /**
  * Decides between recordings of the same outing. Takes runs in the order that they were stored,
  * and returns the id of each losing run with the id of the run kept in its place.
  */
-export function findDuplicates(runs: RunToSettle[]): Map<string, string> {
-  const contested = pairDuplicates(runs).filter((contender) => contender.duplicates.length > 0);
+export function findDuplicates(runs: TimedRun[]): Map<string, string> {
+  const byStart = lineUp(runs);
+  const contested = byStart.filter((contender, index) => {
+    const nextStartMs = byStart[index + 1]?.startMs ?? Infinity;
+    return contender.firstUnderWay < index || nextStartMs < contender.endMs;
+  });
   const undecided = new Set(contested.sort(byPrecedence));
   const keptIdByLoserId = new Map<string, string>();
-  const failed = new Set(contested.filter(hasAllButFailed));
+  const failed = findAllButFailed(contested, byStart);
 
   function yieldsTo(contender: Contender, rival: Contender): boolean {
     if (failed.has(contender) !== failed.has(rival)) return failed.has(contender);
@@ -29,7 +31,7 @@ export function findDuplicates(runs: RunToSettle[]): Map<string, string> {
   // A run waits for the fate of any that it yields to. Yielding never goes in a circle, so this ends.
   while (undecided.size > 0) {
     for (const contender of undecided) {
-      const rivals = contender.duplicates.filter((other) => undecided.has(other));
+      const rivals = duplicatesOf(contender, byStart).filter((other) => undecided.has(other));
       if (rivals.some((rival) => yieldsTo(contender, rival))) continue;
 
       undecided.delete(contender);
@@ -42,35 +44,48 @@ export function findDuplicates(runs: RunToSettle[]): Map<string, string> {
   return keptIdByLoserId;
 }
 
-/** One pass in start order, which compares each run only with those still under way. */
-function pairDuplicates(runs: RunToSettle[]): Contender[] {
-  const contenders = runs.map(toContender).sort((a, b) => a.startMs - b.startMs);
+function lineUp(runs: TimedRun[]): Contender[] {
+  const byStart = runs.map(toContender).sort((a, b) => a.startMs - b.startMs);
 
-  let underWay: Contender[] = [];
-  for (const contender of contenders) {
-    underWay = underWay.filter((earlier) => earlier.endMs > contender.startMs);
-    for (const earlier of underWay) {
-      if (!areDuplicates(earlier, contender)) continue;
-      earlier.duplicates.push(contender);
-      contender.duplicates.push(earlier);
-    }
-    underWay.push(contender);
+  let firstUnderWay = 0;
+  for (const contender of byStart) {
+    while ((byStart[firstUnderWay]?.endMs ?? Infinity) <= contender.startMs) firstUnderWay += 1;
+    contender.firstUnderWay = firstUnderWay;
   }
-  return contenders;
+  return byStart;
 }
 
-function toContender(run: RunToSettle, storedOrder: number): Contender {
-  const startMs = Date.parse(run.startedAt);
-  const endMs = Date.parse(run.endedAt);
-  return { run, storedOrder, startMs, endMs, duplicates: [] };
+function toContender({ run, startMs, endMs }: TimedRun, storedOrder: number): Contender {
+  // A workout that was stored with its start for an end still has to meet its copies.
+  return { run, startMs, endMs: Math.max(endMs, startMs + 1), storedOrder, firstUnderWay: 0 };
+}
+
+/** Looked up when needed, since listing every pair among a thousand copies takes a million steps. */
+function duplicatesOf(contender: Contender, byStart: Contender[]): Contender[] {
+  const duplicates: Contender[] = [];
+  for (let index = contender.firstUnderWay; index < byStart.length; index++) {
+    const other = byStart[index];
+    if (!other || other.startMs >= contender.endMs) break;
+    if (other !== contender && areDuplicates(contender, other)) duplicates.push(other);
+  }
+  return duplicates;
 }
 
 function areDuplicates(a: Contender, b: Contender): boolean {
   return overlapMs(a, b) >= Math.min(windowMs(a), windowMs(b)) / 2;
 }
 
-function hasAllButFailed({ run, duplicates }: Contender): boolean {
-  return duplicates.some((other) => run.meters < other.run.meters * FAILED_RECORDING_SHARE);
+function findAllButFailed(contested: Contender[], byStart: Contender[]): Set<Contender> {
+  const mostMeters = contested.reduce((most, { run }) => Math.max(most, run.meters), 0);
+  const suspects = contested.filter((contender) => isDwarfedBy(contender, mostMeters));
+  const failed = suspects.filter((suspect) =>
+    duplicatesOf(suspect, byStart).some((other) => isDwarfedBy(suspect, other.run.meters)),
+  );
+  return new Set(failed);
+}
+
+function isDwarfedBy({ run }: Contender, meters: number): boolean {
+  return run.meters < meters * FAILED_RECORDING_SHARE;
 }
 
 function isFragmentOf(part: Contender, whole: Contender): boolean {

@@ -1,29 +1,30 @@
 import { BADGE_CODES, BADGES, type Milestones } from '../badges';
-import { localStart } from '../local-time';
-import type { Badge, RunToSettle } from '../types';
-import { inStartOrder } from './start-order';
+import { localTime } from '../local-time';
+import type { Badge } from '../types';
+import type { JudgedRun } from './judge-runs';
 
 const SUNDAY = 0;
 
 /** Gives each badge to the first counted run, in start order, that meets its requirement. */
-export function earnBadges(countedRuns: RunToSettle[], firstPetId: string | undefined): Badge[] {
+export function earnBadges(countedRuns: JudgedRun[], firstPetId: string | undefined): Badge[] {
+  const byStart = [...countedRuns].sort((a, b) => a.startMs - b.startMs);
   const milestonesAt = createTally(firstPetId);
-  const locked = new Set(BADGE_CODES);
+  const locked = new Set(BADGE_CODES.map((code) => ({ code, isMet: BADGES[code].isMet })));
   const badges: Badge[] = [];
 
-  for (const run of inStartOrder(countedRuns)) {
-    const milestones = milestonesAt(run);
-    for (const code of locked) {
-      if (!BADGES[code].isMet(milestones)) continue;
-      locked.delete(code);
-      badges.push({ code, runId: run.id, earnedAt: run.startedAt });
+  for (const judged of byStart) {
+    const milestones = milestonesAt(judged);
+    for (const badge of locked) {
+      if (!badge.isMet(milestones)) continue;
+      locked.delete(badge);
+      badges.push({ code: badge.code, runId: judged.run.id, earnedAt: judged.run.startedAt });
     }
   }
   return badges;
 }
 
 /** Returns a function that takes the next run and tells where the runner then stands. */
-function createTally(firstPetId: string | undefined): (run: RunToSettle) => Milestones {
+function createTally(firstPetId: string | undefined): (judged: JudgedRun) => Milestones {
   const metersByMonth = new Map<number, number>();
   const metersByPet = new Map<string | undefined, number>();
   const runDays = new Set<number>();
@@ -31,15 +32,15 @@ function createTally(firstPetId: string | undefined): (run: RunToSettle) => Mile
   let runCount = 0;
   let totalMeters = 0;
 
-  return (run) => {
-    const { dayNumber, year, month, weekday, hour } = localStart(run);
+  return ({ run, startMs, outcome }) => {
+    const { dayNumber, year, month, weekday, hour } = localTime(startMs, run.utcOffsetMinutes);
     const daysSinceLastRun = dayNumber - (lastRunDay ?? dayNumber);
     lastRunDay = dayNumber;
     runDays.add(dayNumber);
     runCount += 1;
     totalMeters += run.meters;
     const monthMeters = addMeters(metersByMonth, year * 12 + month, run.meters);
-    const petMeters = addMeters(metersByPet, run.petId, run.meters);
+    const petMeters = addMeters(metersByPet, outcome.petId, run.meters);
 
     return {
       meters: run.meters,
@@ -55,7 +56,7 @@ function createTally(firstPetId: string | undefined): (run: RunToSettle) => Mile
       monthMeters,
       monthCount: metersByMonth.size,
       petMeters,
-      isWithLaterPet: run.petId !== firstPetId,
+      isWithLaterPet: outcome.petId !== firstPetId,
     };
   };
 }

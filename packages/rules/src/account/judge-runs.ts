@@ -2,34 +2,54 @@ import { isLongEnoughToCount, isTooFastToCount } from '../counting';
 import { gemsForDistance } from '../gems';
 import type { AccountFacts, PetFacts, RunOutcome, RunToSettle, UncountedReason } from '../types';
 import { findDuplicates } from './duplicates';
+import { toTimedRun, type TimedRun } from './timed-run';
+
+export type JudgedRun<R extends RunToSettle = RunToSettle> = {
+  run: R;
+  startMs: number;
+  outcome: RunOutcome;
+};
 
 /** Gives each run its outcome: its pet, whether it counts or why not, and its gems. */
-export function judgeRuns<R extends RunToSettle>(facts: AccountFacts<R>): (R & RunOutcome)[] {
-  const [firstPet] = facts.pets;
+export function judgeRuns<R extends RunToSettle>(facts: AccountFacts<R>): JudgedRun<R>[] {
+  const runs = facts.runs.map(toTimedRun);
+  const adoptionMs = firstAdoptionMs(facts.pets[0]);
+  const petIdOf = createPetFinder(facts);
   // Hidden imports compete too, so hiding one never lets its duplicate count.
-  const keptIdByLoserId = findDuplicates(facts.runs.filter((run) => !faultOf(run, firstPet)));
+  const keptIdByLoserId = findDuplicates(runs.filter((timed) => !faultOf(timed, adoptionMs)));
 
-  return facts.runs.map((run) => {
+  return runs.map((timed) => {
+    const { run, startMs } = timed;
     const duplicateOf = keptIdByLoserId.get(run.id);
-    const uncountedReason = faultOf(run, firstPet) ?? reasonToSetAside(run, duplicateOf);
+    const uncountedReason = faultOf(timed, adoptionMs) ?? reasonToSetAside(run, duplicateOf);
     const counted = uncountedReason === undefined;
     const outcome: RunOutcome = {
-      petId: petIdOf(run, facts),
+      petId: petIdOf(timed),
       counted,
       uncountedReason,
       duplicateOf,
       gemsAwarded: counted ? gemsForDistance(run.meters) : 0,
     };
-    // With a spread, V8 gives every run a shape of its own, and settling takes four times as long.
-    return Object.assign({}, run, outcome);
+    return { run, startMs, outcome };
   });
 }
 
+export function endedBeforeAdoption(
+  run: { endedAt: string },
+  firstPet: PetFacts | undefined,
+): boolean {
+  return Date.parse(run.endedAt) < firstAdoptionMs(firstPet);
+}
+
+function firstAdoptionMs(firstPet: PetFacts | undefined): number {
+  return firstPet ? Date.parse(firstPet.adoptedAt) : Infinity;
+}
+
 /** Why the run could not count even if it were the only one. */
-function faultOf(run: RunToSettle, firstPet: PetFacts | undefined): UncountedReason | undefined {
+function faultOf({ run, endMs }: TimedRun, adoptionMs: number): UncountedReason | undefined {
   if (!isLongEnoughToCount(run)) return 'too-short';
   if (isTooFastToCount(run)) return 'too-fast';
-  if (run.source === 'import' && endedBeforeAdoption(run, firstPet)) return 'before-adoption';
+  if (run.source === 'import' && endMs < adoptionMs) return 'before-adoption';
   return undefined;
 }
 
@@ -41,19 +61,20 @@ function reasonToSetAside(
   return run.hidden ? 'hidden' : undefined;
 }
 
-export function endedBeforeAdoption(
-  run: { endedAt: string },
-  firstPet: PetFacts | undefined,
-): boolean {
-  return !firstPet || Date.parse(run.endedAt) < Date.parse(firstPet.adoptedAt);
-}
+/** Returns a function that gives a run's pet: the one it names, or the one active at its start. */
+function createPetFinder(
+  facts: AccountFacts<RunToSettle>,
+): (timed: TimedRun) => string | undefined {
+  const activations = facts.petActivations.map(({ petId, activatedAt }) => ({
+    petId,
+    activatedMs: Date.parse(activatedAt),
+  }));
 
-function petIdOf(run: RunToSettle, facts: AccountFacts<RunToSettle>): string | undefined {
-  if (facts.pets.some((pet) => pet.id === run.petId)) return run.petId;
+  return ({ run, startMs }) => {
+    const namedPet = facts.pets.find((pet) => pet.id === run.petId);
+    if (namedPet) return namedPet.id;
 
-  const startMs = Date.parse(run.startedAt);
-  const activation = facts.petActivations.findLast(
-    ({ activatedAt }) => Date.parse(activatedAt) <= startMs,
-  );
-  return activation?.petId ?? facts.pets[0]?.id;
+    const activation = activations.findLast(({ activatedMs }) => activatedMs <= startMs);
+    return activation?.petId ?? facts.pets[0]?.id;
+  };
 }

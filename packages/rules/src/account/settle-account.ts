@@ -4,17 +4,39 @@ import { formAfter } from '../growth';
 import { sumOf } from '../sum-of';
 import type { Account, AccountFacts, Pet, PetFacts, RunToSettle } from '../types';
 import { earnBadges } from './earn-badges';
-import { judgeRuns } from './judge-runs';
+import { judgeRuns, type JudgedRun } from './judge-runs';
+
+export type Totals<R extends RunToSettle = RunToSettle> = Pick<
+  Account,
+  'user' | 'pets' | 'badges'
+> & {
+  judgedRuns: JudgedRun<R>[];
+};
 
 /**
  * Derives everything that follows from an account's facts. The server calls it on what it has
  * stored and the phone on that plus its queue, so the numbers do not jump when a run syncs.
  */
 export function settleAccount<R extends RunToSettle>(facts: AccountFacts<R>): Account<R> {
-  const runs = judgeRuns(facts);
-  const countedRuns = runs.filter((run) => run.counted);
-  const totalMeters = sumOf(countedRuns, (run) => run.meters);
-  const gemsEarned = sumOf(countedRuns, (run) => run.gemsAwarded);
+  const { user, pets, badges, judgedRuns } = settleTotals(facts);
+  return {
+    user,
+    pets,
+    // With a spread, V8 gives every run a shape of its own, and settling takes four times as long.
+    runs: judgedRuns.map(({ run, outcome }) => Object.assign({}, run, outcome)),
+    badges,
+    ownedItems: facts.ownedItems,
+    petActivations: facts.petActivations,
+    deletedRunIds: facts.deletedRunIds,
+  };
+}
+
+/** All of settling but the copy of each run, for a caller that does not list them. */
+export function settleTotals<R extends RunToSettle>(facts: AccountFacts<R>): Totals<R> {
+  const judgedRuns = judgeRuns(facts);
+  const countedRuns = judgedRuns.filter(({ outcome }) => outcome.counted);
+  const totalMeters = sumOf(countedRuns, ({ run }) => run.meters);
+  const gemsEarned = sumOf(countedRuns, ({ outcome }) => outcome.gemsAwarded);
   const gemsSpent = sumOf(facts.ownedItems, (item) => item.pricePaid);
 
   return {
@@ -26,16 +48,13 @@ export function settleAccount<R extends RunToSettle>(facts: AccountFacts<R>): Ac
       gemsOwed: Math.max(0, gemsSpent - gemsEarned),
     },
     pets: facts.pets.map((pet) => growPet(pet, countedRuns)),
-    runs,
     badges: earnBadges(countedRuns, facts.pets[0]?.id),
-    ownedItems: facts.ownedItems,
-    petActivations: facts.petActivations,
-    deletedRunIds: facts.deletedRunIds,
+    judgedRuns,
   };
 }
 
-function growPet(pet: PetFacts, countedRuns: RunToSettle[]): Pet {
-  const runsTogether = countedRuns.filter((run) => run.petId === pet.id);
-  const meters = sumOf(runsTogether, (run) => run.meters);
+function growPet(pet: PetFacts, countedRuns: JudgedRun[]): Pet {
+  const runsTogether = countedRuns.filter(({ outcome }) => outcome.petId === pet.id);
+  const meters = sumOf(runsTogether, ({ run }) => run.meters);
   return { ...pet, tier: COATS[pet.coat].tier, meters, form: formAfter(meters, pet.form) };
 }
