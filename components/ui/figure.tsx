@@ -19,7 +19,7 @@ type FigureProps = {
   value: string;
   unit?: string;
   size?: keyof typeof VARIANTS;
-  /** Enlarges or shrinks the number, to suit the screen. */
+  /** Sizes the number to suit the screen, in place of the phone's text size. */
   scale?: number;
   centered?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -31,14 +31,15 @@ export function Figure({
   value,
   unit,
   size = 'regular',
-  scale = 1,
+  scale,
   centered,
   style,
 }: FigureProps): ReactElement {
   const variants = VARIANTS[size];
   const { fontSize, lineHeight } = Typography[variants.value];
   const excessHeight = fontSize * MONO_LINE_HEIGHT_EMS - lineHeight;
-  const scaled = { fontSize: fontSize * scale, marginVertical: (-excessHeight * scale) / 2 };
+  const factor = scale ?? 1;
+  const scaled = { fontSize: fontSize * factor, marginVertical: (-excessHeight * factor) / 2 };
   return (
     <View
       accessible
@@ -50,6 +51,7 @@ export function Figure({
           variant={variants.value}
           numberOfLines={1}
           adjustsFontSizeToFit
+          allowFontScaling={scale === undefined}
           style={[styles.value, scaled]}
         >
           {value}

@@ -1,6 +1,6 @@
 import { lookOf, type OwnedItem, type PetFacts } from '@kilopaw/rules';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import { Text } from '@/components/ui/text';
@@ -26,6 +26,8 @@ export function PetPicker({
   onSelect,
 }: PetPickerProps): ReactElement {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const width = CHOICE_POINTS * Math.max(1, fontScale);
 
   return (
     <View role="radiogroup" aria-label="Pets" style={styles.row}>
@@ -39,7 +41,7 @@ export function PetPicker({
             aria-label={pet.name}
             aria-checked={isSelected}
             onPress={() => onSelect(pet.id)}
-            style={styles.choice}
+            style={[styles.choice, { width }]}
           >
             <View style={styles.content}>
               <View style={[styles.ring, isSelected && { borderColor: colors.ink }]}>
@@ -64,7 +66,7 @@ export function PetPicker({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap' },
-  choice: { width: CHOICE_POINTS, borderRadius: Radius.card },
+  choice: { borderRadius: Radius.card },
   content: { alignItems: 'center', gap: Space.xs, padding: Space.xs },
   ring: {
     padding: Space.xxs,
