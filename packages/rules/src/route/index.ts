@@ -11,6 +11,6 @@ export {
 export { WEAK_ACCURACY_METERS, type Motion } from './motion';
 export { factsOfRecording } from './recording-facts';
 export { fastestSplit, splitsOf, type Split } from './splits';
-export type { RunTotals } from './timeline';
+export { marksAlong, type RunTotals } from './timeline';
 export { createTrack, type Track } from './track';
 export { trimRecording } from './trim';

@@ -66,7 +66,8 @@ export function walkTimeline(timeline: Timeline, by: 'meters' | 't'): (value: nu
   };
 }
 
-function marksAlong(route: RoutePoint[]): Mark[] {
+/** Each point of a route with the distance and the time within stretches up to it. */
+export function marksAlong(route: RoutePoint[]): Mark[] {
   let meters = 0;
   let milliseconds = 0;
   return route.map((point, index) => {
