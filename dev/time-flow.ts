@@ -34,6 +34,7 @@ export function startTimeFlow(
     lastTickAt = tickAt;
 
     const msToFinish = location.msToFinish();
+    flow.setState({ isOnCourse: msToFinish > elapsedMs });
     if (msToFinish > 0 && msToFinish <= elapsedMs) {
       flow.setState({ speed: 1 });
       clock.advance(msToFinish);
@@ -43,7 +44,7 @@ export function startTimeFlow(
   }
 
   clock.onAdvance(() => {
-    flow.setState({ now: clock.now(), isOnCourse: location.msToFinish() > 0 });
+    flow.setState({ now: clock.now() });
     void disk.set(KEY, String(clock.now()));
   });
   setInterval(tick, TICK_MS);

@@ -45,5 +45,5 @@ export function NewBadges({ codes }: { codes: BadgeCode[] }): ReactElement | nul
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap' },
-  tile: { flexGrow: 1, alignItems: 'center', gap: Space.xxs },
+  tile: { flexGrow: 1, alignItems: 'center', gap: Space.xxs, paddingHorizontal: Space.sm },
 });

@@ -14,6 +14,12 @@ async function openHomeAfterAnImport() {
   await showApp(phone);
 }
 
+it('names the gems and the form that an import brought', async () => {
+  await openHomeAfterAnImport();
+
+  expect(screen.getByText(/^\+100 gems · Form 2/)).toBeVisible();
+});
+
 it('plays the form change that an import brought', async () => {
   await openHomeAfterAnImport();
 

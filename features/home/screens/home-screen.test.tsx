@@ -18,6 +18,12 @@ describe('Home', () => {
     expect(screen.getByText(/37\.50 km/)).toBeOnTheScreen();
   });
 
+  it('says that a fully grown pet leaves room for another', async () => {
+    await renderApp({ account: { runs: [aRun({ meters: 200_000 })] } });
+
+    expect(screen.getByText(/adopt again in Profile/)).toBeOnTheScreen();
+  });
+
   it('opens with no network', async () => {
     const phone = await aPhone({ account: { runs: [aRun()] } });
     phone.standIns.network.setOffline(true);

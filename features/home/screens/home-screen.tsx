@@ -1,4 +1,4 @@
-import { formatDistance, lookOf } from '@kilopaw/rules';
+import { canAdopt, FINAL_FORM, formatDistance, lookOf } from '@kilopaw/rules';
 import { useNavigation } from '@react-navigation/native';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
@@ -22,9 +22,10 @@ import { useRefresh } from '../hooks/use-refresh';
 
 export function HomeScreen(): ReactElement {
   const navigation = useNavigation();
-  const { user, runs, ownedItems } = useAccount();
+  const { user, pets, runs, ownedItems } = useAccount();
   const pet = useActivePet();
   const refresh = useRefresh();
+  const isGrowing = pet.meters > 0 && pet.form < FINAL_FORM;
 
   return (
     <Screen
@@ -38,7 +39,7 @@ export function HomeScreen(): ReactElement {
         <ScreenHeader title={pet.name} right={<GemCount gems={user.gems} />} />
         <View style={styles.tags}>
           <CoatTag coat={pet.coat} />
-          {pet.meters > 0 && <Tag label={`${formatDistance(pet.meters, user.units)} together`} />}
+          {isGrowing && <Tag label={`${formatDistance(pet.meters, user.units)} together`} />}
         </View>
       </View>
       <ImportAccessOffer />
@@ -54,6 +55,11 @@ export function HomeScreen(): ReactElement {
       <View style={styles.group}>
         <GrowthBar pet={pet} units={user.units} />
         {runs.length === 0 && <Text color="textMuted">Your first run starts the bar.</Text>}
+        {canAdopt(pets) && (
+          <Text variant="caption" color="textMuted">
+            Fully grown. You can adopt again in Profile.
+          </Text>
+        )}
       </View>
     </Screen>
   );

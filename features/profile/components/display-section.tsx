@@ -80,5 +80,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: Space.lg,
     paddingVertical: Space.md,
   },
-  toggle: { flexGrow: 1, flexShrink: 1 },
+  // With flexShrink, a phone would ignore the basis and never wrap the row.
+  toggle: { flexGrow: 1, maxWidth: '100%' },
 });

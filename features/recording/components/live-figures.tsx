@@ -1,4 +1,4 @@
-import { distanceFigure, formatCount, formatDuration, paceFigure } from '@kilopaw/rules';
+import { distanceFigure, formatCount, formatDuration, paceFigure, paceOf } from '@kilopaw/rules';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -21,7 +21,8 @@ export function LiveFigures({ live }: { live: LiveRun }): ReactElement {
     LARGEST_SCALE,
   );
   const distance = distanceFigure(live.meters, units);
-  const pace = paceFigure(live.secondsPerKm, units);
+  const paceLabel = live.pausedBy ? 'Average pace' : 'Pace';
+  const pace = paceFigure(live.pausedBy ? paceOf(live) : live.secondsPerKm, units);
   const cell = { centered: true, size: 'large', scale, style: styles.cell } as const;
 
   return (
@@ -29,7 +30,7 @@ export function LiveFigures({ live }: { live: LiveRun }): ReactElement {
       <Figure centered size="hero" scale={scale} label="Distance" value={distance} unit={units} />
       <View style={styles.grid}>
         <Figure {...cell} label="Time" value={formatDuration(live.activeSeconds)} />
-        <Figure {...cell} label="Pace" value={pace} unit={`/${units}`} />
+        <Figure {...cell} label={paceLabel} value={pace} unit={`/${units}`} />
         {live.steps !== undefined && (
           <Figure {...cell} label="Steps" value={formatCount(live.steps)} />
         )}
@@ -43,6 +44,12 @@ export function LiveFigures({ live }: { live: LiveRun }): ReactElement {
 
 const styles = StyleSheet.create({
   figures: { gap: Space.lg },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', rowGap: Space.md },
-  cell: { width: '50%' },
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-around',
+    rowGap: Space.md,
+  },
+  // Just under half, so that the time has room once it shows hours.
+  cell: { minWidth: '46%' },
 });

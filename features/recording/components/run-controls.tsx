@@ -58,7 +58,8 @@ export function RunControls({ isPaused }: { isPaused: boolean }): ReactElement {
 
 const styles = StyleSheet.create({
   controls: { flexDirection: 'row', gap: Space.sm },
-  main: { flex: 3 },
+  // A phone would add Paper's least width to this share, and squeeze Stop.
+  main: { flex: 3, minWidth: 0 },
   stop: { flex: 2 },
   hint: {
     position: 'absolute',

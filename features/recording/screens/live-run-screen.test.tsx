@@ -43,6 +43,14 @@ it('pauses with a haptic', async () => {
   expect(phone.standIns.haptics.played.at(-1)).toBe('control');
 });
 
+it('shows the average pace while paused', async () => {
+  await openLiveRun();
+
+  await press('Pause');
+
+  expect(screen.getByLabelText('Average pace 5:00 /km')).toBeOnTheScreen();
+});
+
 it('stops when Stop is held', async () => {
   await openLiveRun();
 

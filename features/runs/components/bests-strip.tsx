@@ -51,5 +51,5 @@ const styles = StyleSheet.create({
   strip: { marginHorizontal: -Space.gutter },
   bests: { flexGrow: 1, paddingHorizontal: Space.gutter, gap: Space.sm },
   best: { flexGrow: 1, borderRadius: Radius.card },
-  words: { paddingHorizontal: Space.lg, paddingVertical: Space.sm, gap: Space.xxs },
+  words: { paddingHorizontal: Space.md, paddingVertical: Space.sm, gap: Space.xxs },
 });

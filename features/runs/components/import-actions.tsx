@@ -13,7 +13,7 @@ import { useEditRun } from '../hooks/use-edit-run';
 const HIDE = {
   icon: EyeOff,
   label: 'Hide run',
-  description: 'Takes it out of your totals until you show it again.',
+  description: 'Takes it out of your totals.',
 };
 const SHOW = { icon: Eye, label: 'Show run', description: 'Counts it in your totals again.' };
 

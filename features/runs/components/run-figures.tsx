@@ -24,10 +24,17 @@ export function RunFigures({ run, units }: RunFiguresProps): ReactElement {
     <View style={styles.figures}>
       <Figure size="hero" label="Distance" value={distanceFigure(run.meters, units)} unit={units} />
       <View style={styles.others}>
-        <Figure label="Time" value={formatDuration(run.activeSeconds)} />
-        <Figure label="Average pace" value={paceFigure(paceOf(run), units)} unit={`/${units}`} />
-        {avgHeartRate > 0 && <Figure label="Heart rate" value={String(avgHeartRate)} unit="bpm" />}
-        {steps > 0 && <Figure label="Steps" value={formatCount(steps)} />}
+        <Figure style={styles.other} label="Time" value={formatDuration(run.activeSeconds)} />
+        <Figure
+          style={styles.other}
+          label="Average pace"
+          value={paceFigure(paceOf(run), units)}
+          unit={`/${units}`}
+        />
+        {avgHeartRate > 0 && (
+          <Figure style={styles.other} label="Heart rate" value={String(avgHeartRate)} unit="bpm" />
+        )}
+        {steps > 0 && <Figure style={styles.other} label="Steps" value={formatCount(steps)} />}
       </View>
     </View>
   );
@@ -35,5 +42,6 @@ export function RunFigures({ run, units }: RunFiguresProps): ReactElement {
 
 const styles = StyleSheet.create({
   figures: { gap: Space.lg },
-  others: { flexDirection: 'row', flexWrap: 'wrap', columnGap: Space.xl, rowGap: Space.md },
+  others: { flexDirection: 'row', flexWrap: 'wrap', gap: Space.md },
+  other: { flexGrow: 1 },
 });

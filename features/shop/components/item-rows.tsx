@@ -106,7 +106,8 @@ export function OwnedRow({ item, isOffline, failure, onEquip }: OwnedRowProps): 
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
-  fill: { flexGrow: 1, flexShrink: 1 },
+  // With flexShrink, a phone would ignore the basis and never wrap the row.
+  fill: { flexGrow: 1, maxWidth: '100%' },
   buy: { marginRight: Space.md, marginVertical: Space.sm },
   failure: { paddingHorizontal: Space.md, paddingBottom: Space.md },
   item: {

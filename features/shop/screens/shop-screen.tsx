@@ -1,6 +1,6 @@
 import { formatCountOf, ITEM_KINDS, ITEMS, type ItemCode } from '@kilopaw/rules';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { GemCount } from '@/components/pixel/gem-count';
 import { Notice } from '@/components/ui/notice';
@@ -19,6 +19,9 @@ import { Shelf } from '../components/shelf';
 import { useFitting } from '../hooks/use-fitting';
 import { useWardrobe } from '../hooks/use-wardrobe';
 
+/** The preview stays in sight while the shelves scroll, unless large text would leave them no room. */
+const LEAST_HEIGHT_TO_PIN = 560;
+
 export function ShopScreen(): ReactElement {
   const sync = useSync();
   const { isOffline } = useSyncStatus();
@@ -26,13 +29,14 @@ export function ShopScreen(): ReactElement {
   const wardrobe = useWardrobe();
   const fitting = useFitting(wardrobe.ownedItems);
   const [codeToBuy, setCodeToBuy] = useState<ItemCode | null>(null);
+  const { height, fontScale } = useWindowDimensions();
+  const isHeaderPinned = height / fontScale >= LEAST_HEIGHT_TO_PIN;
 
   function startBuying(code: ItemCode): void {
     fitting.takeOffTried();
     setCodeToBuy(code);
   }
 
-  // The preview stays in sight while the shelves scroll.
   const header = (
     <View style={styles.header}>
       <ScreenHeader
@@ -52,7 +56,12 @@ export function ShopScreen(): ReactElement {
   );
 
   return (
-    <Screen header={header} onRefresh={sync.refresh} contentStyle={styles.content}>
+    <Screen
+      header={isHeaderPinned && header}
+      onRefresh={sync.refresh}
+      contentStyle={styles.content}
+    >
+      {!isHeaderPinned && header}
       {user.gemsOwed > 0 && (
         <Notice
           message={`Your next runs first make up ${formatCountOf(user.gemsOwed, 'gem')}, spent from a run that no longer counts.`}
