@@ -6,7 +6,7 @@ import { FLOWERS } from '@/art/items/flowers';
 import { SATCHELS } from '@/art/items/satchels';
 import { coatPalette } from '@/art/pet/coats';
 
-import { expect, test } from '../support/browser';
+import { expect, test, type Runner } from '../support/browser';
 
 const COCOA = coatPalette('cocoa');
 
@@ -41,7 +41,7 @@ function wearing(itemCode: ItemCode) {
 }
 
 /** Edits the server's reply, since a test cannot choose the coat that it rolls. */
-async function reopenWithCocoaCub(page: Page, edit?: (account: Account) => void) {
+async function reopenWithCocoaCub(page: Page, runner: Runner, edit?: (account: Account) => void) {
   await page.route('**/me', async (route) => {
     const response = await route.fetch();
     if (!response.ok()) return route.fulfill({ response });
@@ -50,7 +50,7 @@ async function reopenWithCocoaCub(page: Page, edit?: (account: Account) => void)
     edit?.(account);
     await route.fulfill({ response, json: account });
   });
-  await page.reload();
+  await runner.open();
 }
 
 async function countInScene(page: Page, color: string) {
@@ -65,11 +65,11 @@ async function countInScene(page: Page, color: string) {
 for (const { title, edit, color } of CHANGES) {
   test(`on Home, ${title}`, async ({ page, runner }) => {
     await runner.openHome();
-    await reopenWithCocoaCub(page);
+    await reopenWithCocoaCub(page, runner);
     await expect.poll(() => countInScene(page, COCOA.o)).toBeGreaterThan(0);
     const countBefore = await countInScene(page, color);
 
-    await reopenWithCocoaCub(page, edit);
+    await reopenWithCocoaCub(page, runner, edit);
 
     await expect.poll(() => countInScene(page, color)).toBeGreaterThan(countBefore);
   });

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { aRecording } from '@kilopaw/rules/testing';
+import { addMinutes } from 'date-fns/addMinutes';
 
 import { expect, test } from '../support/browser';
 import { holdStop, setLocation, startRun } from '../support/browser-run';
@@ -103,8 +104,11 @@ test('a run carries on after the app is killed', async ({ page, runner }) => {
 });
 
 test('a short tap on Stop stops nothing, and says to hold', async ({ page, runner }) => {
+  await page.clock.install();
   await runner.openHome();
   await startRun(page, runner);
+  // Otherwise a busy machine could stretch the tap into a hold, or miss the hint.
+  await page.clock.pauseAt(addMinutes(Date.now(), 1));
 
   await runner.press('Stop');
 

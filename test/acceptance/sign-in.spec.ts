@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { COATS, TIER_NAMES } from '@kilopaw/rules';
 import { aRecording } from '@kilopaw/rules/testing';
+import type { Page } from '@playwright/test';
 
 import { expect, runnerOn, test, type Runner } from '../support/browser';
 
@@ -43,10 +44,15 @@ test('a second phone restores the pets, runs, badges, gems and settings', async 
   await expect(secondPage.getByLabel('220 gems')).toBeVisible();
   await visitEveryTab(runner);
   await visitEveryTab(second);
-  await expect(secondPage.getByTestId('app')).toHaveText(
-    await page.getByTestId('app').textContent(),
-  );
+  await expect(async () => {
+    expect(await allTextOn(secondPage)).toBe(await allTextOn(page));
+  }).toPass({ timeout: 30_000 });
+  await secondPage.close();
 });
+
+function allTextOn(page: Page) {
+  return page.getByTestId('app').textContent();
+}
 
 async function visitEveryTab(runner: Runner) {
   for (const tab of ['Runs', 'Badges', 'Shop', 'Profile']) await runner.openTab(tab);

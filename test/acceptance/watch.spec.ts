@@ -25,12 +25,12 @@ test('a run starts on the watch, loses it, and merges into one', async ({ page, 
   });
 });
 
-test('a treadmill run without the phone arrives with the watch tag', async ({ page, runner }) => {
+test('a treadmill run without the phone arrives with the watch tag', async ({ runner }) => {
   await runner.openHome();
   await pressOnWatch(runner, 'Pair watch', 'Disconnect watch', 'Start indoor on watch');
   await runner.advance(25 * 60);
   await pressOnWatch(runner, 'Stop on watch');
-  await page.reload();
+  await runner.open();
 
   await pressOnWatch(runner, 'Reconnect watch');
 

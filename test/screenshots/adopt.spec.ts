@@ -1,5 +1,4 @@
-import { expect, test } from '../support/browser';
-import { capture } from '../support/capture';
+import { capture, expect, test } from '../support/capture';
 
 test('Adopt', async ({ page, runner }) => {
   await runner.open();

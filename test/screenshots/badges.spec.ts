@@ -1,5 +1,4 @@
-import { test } from '../support/browser';
-import { capture } from '../support/capture';
+import { capture, test } from '../support/capture';
 
 test('badges', async ({ page, runner }) => {
   await runner.createAccount('seasoned');

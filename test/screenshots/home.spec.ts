@@ -1,5 +1,4 @@
-import { expect, test } from '../support/browser';
-import { capture } from '../support/capture';
+import { capture, expect, holdRequests, test } from '../support/capture';
 
 test('Welcome', async ({ page, runner }) => {
   await runner.open();
@@ -13,13 +12,14 @@ test('Welcome', async ({ page, runner }) => {
 });
 
 test('Restore', async ({ page, runner }) => {
-  await page.route('**/me', () => {});
+  const dropRequest = await holdRequests(page, '**/me');
   await runner.open();
   await runner.signIn();
   await expect(runner.text('One moment')).toBeVisible();
   await capture(page, 'restore');
 
-  await expect(runner.button('Retry')).toBeVisible({ timeout: 40_000 });
+  await dropRequest();
+  await expect(runner.button('Retry')).toBeVisible();
   await capture(page, 'restore-error');
 });
 
@@ -35,7 +35,7 @@ test('Home, new and offline', async ({ page, runner }) => {
   await capture(page, 'home-new');
 
   await runner.setOffline(true);
-  await page.reload();
+  await runner.open();
   await expect(runner.button('Retry')).toBeVisible();
   await capture(page, 'home-offline');
 });

@@ -3,17 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { aRecording } from '@kilopaw/rules/testing';
 import type { Page } from '@playwright/test';
 
-import { expect, test } from '../support/browser';
-import { capture } from '../support/capture';
+import { capture, expect, test } from '../support/capture';
 
 const LONGEST_NAME = 'Wilhelmina Woodwhisk';
 
-function scrollTo(page: Page, heading: string) {
-  return page
-    .getByRole('heading', { name: heading, exact: true })
-    .evaluate((element) => element.scrollIntoView());
-}
-
+const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
 const toggleImport = (page: Page) => page.getByRole('switch', { name: 'Import runs' }).click();
 
 test('profile of a seasoned runner', async ({ page, runner }) => {
@@ -22,8 +16,13 @@ test('profile of a seasoned runner', async ({ page, runner }) => {
   await runner.openTab('Profile');
   await capture(page, 'profile');
 
-  await scrollTo(page, 'Display');
-  await capture(page, 'profile-settings');
+  await capture(page, 'profile-settings', heading(page, 'Display'));
+
+  await runner.press(/^Stride/);
+  await page.getByRole('textbox').fill('85');
+  await runner.press('Save');
+  await capture(page, 'profile-stride');
+  await runner.press('Close');
 
   await runner
     .button(/’s story/)
@@ -47,8 +46,7 @@ test('profile of a new runner when things go wrong', async ({ page, runner }) =>
   await runner.setOffline(true);
   await runner.press(/^Export everything/);
   await expect(runner.text('The export did not finish')).toBeVisible();
-  await scrollTo(page, 'Health import');
-  await capture(page, 'profile-problems');
+  await capture(page, 'profile-problems', heading(page, 'Health import'));
 
   await runner.press('Delete account');
   await runner.press('Delete everything');
@@ -76,9 +74,14 @@ test('imports', async ({ page, runner }) => {
   await capture(page, 'import-gains');
   await runner.press('Done');
 
+  await runner.openTab('Runs');
+  await runner.press(/Garmin Connect, Pending$/);
+  await runner.press(/^Hide run/);
+  await capture(page, 'import-hidden');
+  await runner.press('Back');
+
   await runner.openTab('Profile');
-  await scrollTo(page, 'Health import');
-  await capture(page, 'import-settings');
+  await capture(page, 'import-settings', heading(page, 'Health import'));
 
   await runner.press(/^Skipped workouts/);
   await capture(page, 'import-skipped');

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { aRecording, moving, recordingAlong } from '@kilopaw/rules/testing';
 
-import { expect, test } from '../support/browser';
-import { capture } from '../support/capture';
+import { holdStop, startRun } from '../support/browser-run';
+import { capture, expect, holdRequests, test } from '../support/capture';
 
 test('runs of a seasoned runner', async ({ page, runner }) => {
   await runner.createAccount('seasoned');
@@ -15,12 +15,16 @@ test('runs of a seasoned runner', async ({ page, runner }) => {
   await expect(runner.text('Splits')).toBeVisible();
   await capture(page, 'run-detail');
 
-  await runner.button('Delete run').scrollIntoViewIfNeeded();
-  await capture(page, 'run-splits');
+  await capture(page, 'run-splits', runner.button('Delete run'));
 
   await runner.press('Trim the end');
   await page.getByRole('slider', { name: 'End of the run' }).click();
   await capture(page, 'run-trim');
+
+  await runner.press('End it here');
+  await runner.setOffline(true);
+  await runner.press('Trim');
+  await capture(page, 'run-trim-offline');
 
   await runner.press('Cancel');
   await runner.press('Delete run');
@@ -47,12 +51,31 @@ test('long names, an uncounted run and no connection', async ({ page, runner }) 
   });
   await runner.openHome();
   await runner.openTab('Runs');
-  await capture(page, 'runs-long');
+  await capture(page, 'runs-long', runner.button(/^Along the whole canal/));
 
-  await runner.setOffline(true);
+  const dropRequest = await holdRequests(page, `**/runs/${runId}`);
   await runner.press(/^Along the whole canal/);
-  await capture(page, 'run-offline');
+  await capture(page, 'run-loading');
+
+  await dropRequest();
+  await expect(runner.button('Retry')).toBeVisible();
+  await capture(page, 'run-error');
 
   await runner.press('Rename');
   await capture(page, 'run-rename');
+});
+
+test('a run that waits, and is then refused', async ({ page, runner }) => {
+  await runner.openHome();
+  await runner.setOffline(true);
+  await startRun(page, runner);
+  await runner.advance(15 * 60);
+  await holdStop(page, runner);
+  await runner.press('Done');
+  await runner.openTab('Runs');
+  await capture(page, 'runs-offline');
+
+  await page.route('**/runs/*', (route) => route.continue({ postData: '{}' }));
+  await runner.setOffline(false);
+  await capture(page, 'runs-failed', runner.text(/but not synced/));
 });

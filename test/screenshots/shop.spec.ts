@@ -1,7 +1,7 @@
 import { aRecording, anId } from '@kilopaw/rules/testing';
 
-import { expect, test, type Runner } from '../support/browser';
-import { capture } from '../support/capture';
+import type { Runner } from '../support/browser';
+import { capture, expect, test } from '../support/capture';
 
 async function runOnDay(runner: Runner, day: number, meters: number) {
   const startedAt = new Date(Date.UTC(2026, 5, day, 7)).toISOString();

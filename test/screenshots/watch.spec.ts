@@ -1,6 +1,5 @@
-import { test } from '../support/browser';
 import { holdStop } from '../support/browser-run';
-import { capture } from '../support/capture';
+import { capture, test } from '../support/capture';
 import { pressOnWatch } from '../support/watch-browser';
 
 test('a run that the phone only follows', async ({ page, runner }) => {
@@ -27,6 +26,5 @@ test('a run that waits for an update', async ({ page, runner }) => {
   await pressOnWatch(runner, 'Pair watch');
   await page.evaluate(() => window.standIns.watchLink.deliverToInbox('run.json', '{"version":2}'));
   await runner.openTab('Profile');
-  await runner.text(/Update this app/).scrollIntoViewIfNeeded();
-  await capture(page, 'watch-profile');
+  await capture(page, 'watch-profile', runner.text(/^Watch$/));
 });
