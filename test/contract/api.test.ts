@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
 
 import { createApi } from '@kilopaw/api-client';
 import { COATS } from '@kilopaw/rules';
@@ -71,6 +72,18 @@ describe.each([
 
     it('answers a retried adoption with the same pet', async () => {
       expect(await api.adoptPet(pet)).toEqual(pet);
+    });
+
+    it('dates a change of pet to when it was made', async () => {
+      await api.putRun(runId, aRecording({ meters: 200_000 }));
+      const { adoptedAt } = await api.adoptPet({ id: randomUUID(), name: 'Miso' });
+      await setTimeout(20);
+      const activePetSince = new Date(Date.parse(adoptedAt) + 10).toISOString();
+
+      await api.updateMe({ activePetId: pet.id, activePetSince });
+
+      const { petActivations } = await api.getMe();
+      expect(petActivations.at(-1)).toEqual({ petId: pet.id, activatedAt: activePetSince });
     });
 
     it('refuses another pet while one is growing', async () => {

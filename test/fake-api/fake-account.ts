@@ -70,10 +70,10 @@ export function createFakeAccount(initial: Account, now: () => string) {
     getRun,
     setEquipped,
 
-    updateMe(edit: SettingsEdit) {
+    updateMe({ activePetSince = now(), ...edit }: SettingsEdit) {
       const petActivations = [...account.petActivations];
       if (edit.activePetId) {
-        petActivations.push({ petId: petWithId(edit.activePetId).id, activatedAt: now() });
+        petActivations.push({ petId: petWithId(edit.activePetId).id, activatedAt: activePetSince });
       }
       settle({ user: { ...account.user, ...edit }, petActivations });
       return account.user;

@@ -39,21 +39,33 @@ function applyChanges(account: Account, changes: QueuedChange[]): AccountFacts {
   const runs = new Map<string, RunFacts>(account.runs.map((run) => [run.id, run]));
   const storedExternalIds = new Set(account.runs.flatMap((run) => run.externalId ?? []));
   const deletedRunIds = [...account.deletedRunIds, ...deletedRunIdsIn(changes)];
-  const user = { ...account.user };
 
   for (const { runId, recording } of uploadsIn(changes)) {
     const isStoredImport = recording.externalId && storedExternalIds.has(recording.externalId);
     if (!isStoredImport) runs.set(runId, mergeRecording(runs.get(runId), runId, recording));
   }
   for (const change of changes) {
-    if (change.kind === 'settings') Object.assign(user, change.edit);
     if (change.kind !== 'edit') continue;
     const run = runs.get(change.runId);
     if (run) runs.set(run.id, { ...run, ...change.edit });
   }
   deletedRunIds.forEach((runId) => runs.delete(runId));
 
-  return { ...account, user, runs: [...runs.values()], deletedRunIds };
+  return { ...applySettings(account, changes), runs: [...runs.values()], deletedRunIds };
+}
+
+function applySettings(account: Account, changes: QueuedChange[]): AccountFacts {
+  const user = { ...account.user };
+  const petActivations = [...account.petActivations];
+
+  for (const { edit } of changes.filter((change) => change.kind === 'settings')) {
+    const { activePetSince, ...settings } = edit;
+    Object.assign(user, settings);
+    if (settings.activePetId && activePetSince) {
+      petActivations.push({ petId: settings.activePetId, activatedAt: activePetSince });
+    }
+  }
+  return { ...account, user, petActivations };
 }
 
 function syncOfUploads(changes: QueuedChange[]): Map<string, RunSync> {

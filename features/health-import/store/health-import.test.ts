@@ -8,6 +8,7 @@ import {
   importWorkouts,
 } from '@/test/support/health';
 import { aPhone, type Phone } from '@/test/support/phone';
+import { reconnect } from '@/test/support/queued-runs';
 
 const NOW = Date.parse('2026-07-01T08:00:00Z');
 
@@ -67,6 +68,44 @@ describe('a workout', () => {
     await importWorkouts(phone, { endedAt: NOW - DAY });
 
     expect(phone.onServer().runs).toMatchObject([{ petId: PET_ID }]);
+  });
+
+  it('stays with its pet through a change of pet that a wrong clock dates before it', async () => {
+    const newPet = aPet({ id: anId(), adoptedAt: '2026-06-01T07:00:00.000Z' });
+    const phone = await anImportingPhone({ pets: [aPet({ form: 3 }), newPet] });
+    phone.standIns.network.setOffline(true);
+    await importWorkouts(phone, {});
+
+    phone.standIns.clock.setBack(DAY);
+    await phone.services.sync.updateSettings({ activePetId: PET_ID });
+
+    expect(phone.view().runs).toMatchObject([{ petId: newPet.id }]);
+  });
+
+  describe('from after a change of pet that was made offline', () => {
+    async function importedAfterTheChange() {
+      const newPet = aPet({ id: anId(), adoptedAt: '2026-06-01T07:00:00.000Z' });
+      const phone = await anImportingPhone({ pets: [aPet({ form: 3 }), newPet] });
+      phone.standIns.network.setOffline(true);
+      await phone.services.sync.updateSettings({ activePetId: PET_ID });
+      phone.standIns.clock.advance(DAY);
+      await importWorkouts(phone, {});
+      return phone;
+    }
+
+    it('shows with the chosen pet at once', async () => {
+      const phone = await importedAfterTheChange();
+
+      expect(phone.view().runs).toMatchObject([{ petId: PET_ID }]);
+    });
+
+    it('goes to the chosen pet on the server', async () => {
+      const phone = await importedAfterTheChange();
+
+      await reconnect(phone);
+
+      expect(phone.onServer().runs).toMatchObject([{ petId: PET_ID }]);
+    });
   });
 
   it('earns gems once when it arrives from two apps at once', async () => {

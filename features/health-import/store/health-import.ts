@@ -16,7 +16,13 @@ import {
 } from './import-log';
 import { initialImportState, type ImportState } from './import-state';
 import { askForAccess, readStore, type StoreProblem } from './read-store';
-import { isFromAnotherApp, notYetImported, siftWorkouts, toRecording } from './workouts';
+import {
+  isFromAnotherApp,
+  notYetImported,
+  petIdAtStart,
+  siftWorkouts,
+  toRecording,
+} from './workouts';
 
 /** None of these rejects. What went wrong is the store's `problem`. */
 export type HealthImport = {
@@ -84,22 +90,25 @@ export function createHealthImport({ device, sync, account }: Dependencies): Hea
     }
     store.setState({ problem, skipped });
 
-    const countedIds = await queue(userId, unsent);
+    const countedIds = await queue(view, unsent);
     if (store.getState().userId !== userId) return;
     const log = withArrivals(store.getState().log, countedIds, view.pets);
     await updateLog({ ...log, checkedAt: now, foundAt: hasFoundAny ? now : log.foundAt });
   }
 
   /** Resolves to the ids of the new runs that count. */
-  async function queue(userId: string, workouts: Workout[]): Promise<string[]> {
+  async function queue(view: AccountView, workouts: Workout[]): Promise<string[]> {
     if (workouts.length === 0) return [];
 
     workouts.forEach((workout) => sentWorkoutIds.add(workout.id));
     const recordings = workouts.map((workout) => ({
       runId: device.system.newId(),
-      recording: toRecording(workout, device.clock),
+      recording: {
+        ...toRecording(workout, device.clock),
+        petId: petIdAtStart(workout, view.petActivations),
+      },
     }));
-    await sync.saveRecordings(userId, recordings).catch(reportNotSaved);
+    await sync.saveRecordings(view.user.id, recordings).catch(reportNotSaved);
 
     const newIds = new Set(recordings.map(({ runId }) => runId));
     const runs = account.store.getState().view?.runs ?? [];

@@ -1,4 +1,9 @@
-import { endedBeforeAdoption, type PetFacts, type Recording } from '@kilopaw/rules';
+import {
+  endedBeforeAdoption,
+  type PetActivation,
+  type PetFacts,
+  type Recording,
+} from '@kilopaw/rules';
 
 import type { Clock } from '@/device/clock/types';
 import type { Workout } from '@/device/health/types';
@@ -39,7 +44,12 @@ export function notYetImported(workouts: Workout[], runs: { externalId?: string 
   return [...workoutsById.values()];
 }
 
-/** Names no pet, so that the run goes to whichever was active when it started. */
+/** Sent with the import, so that no later change of pet can move it, whatever the clocks say. */
+export function petIdAtStart(workout: Workout, activations: PetActivation[]): string | undefined {
+  return activations.findLast(({ activatedAt }) => Date.parse(activatedAt) <= workout.startedAt)
+    ?.petId;
+}
+
 export function toRecording(workout: Workout, clock: Clock): Recording {
   return {
     source: 'import',

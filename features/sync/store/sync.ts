@@ -106,6 +106,14 @@ export function createSync({ device, api, auth, queryClient }: SyncOptions): Syn
     await enqueue(currentUser(), [{ id: device.system.newId(), change }]);
   }
 
+  function updateSettings(edit: SettingsEdit): Promise<void> {
+    if (!edit.activePetId) return saveChange({ kind: 'settings', edit });
+
+    // An import goes to the pet that was active at its start, and this change may sync much later.
+    const activePetSince = new Date(device.clock.now()).toISOString();
+    return saveChange({ kind: 'settings', edit: { ...edit, activePetSince } });
+  }
+
   async function retryRun(runId: string): Promise<void> {
     const { queue } = currentUser();
     for (const upload of uploadsIn(queue.store.getState().changes)) {
@@ -158,7 +166,7 @@ export function createSync({ device, api, auth, queryClient }: SyncOptions): Syn
     },
     editRun: (runId, edit) => saveChange({ kind: 'edit', runId, edit }),
     deleteRun: (runId) => saveChange({ kind: 'delete', runId }),
-    updateSettings: (edit) => saveChange({ kind: 'settings', edit }),
+    updateSettings,
     retryRun,
     loadRoute: (runId) => loadRoute(currentUser(), runId),
     refresh,
