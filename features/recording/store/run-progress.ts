@@ -1,8 +1,8 @@
-import { createTrack, type Fix, type Recording } from '@kilopaw/rules';
+import { createTrack, marksAlong, type Fix, type Recording } from '@kilopaw/rules';
 
 import type { CommandOrigin } from './recorder-types';
 import type { RunEntry, RunLog } from './run-log';
-import { marksAlong, type Mark } from './running-on';
+import type { Mark } from './running-on';
 import { createStepTally } from './step-tally';
 
 // A pause's fixes wait this long for the track, as auto-pause dates a resume a few seconds back.

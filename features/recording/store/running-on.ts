@@ -1,4 +1,4 @@
-import { metersBetween, MIN_COUNTED_METERS, type RoutePoint } from '@kilopaw/rules';
+import { MIN_COUNTED_METERS } from '@kilopaw/rules';
 
 // 10:00 /km, which a walk home does not reach.
 const SLOWEST_RUN_METERS_PER_SECOND = 1000 / 600;
@@ -28,13 +28,4 @@ export function createRunningSpotter(): (mark: Mark) => number | undefined {
 export function showsRunning(marks: Mark[]): boolean {
   const spotRunning = createRunningSpotter();
   return marks.some((mark) => spotRunning(mark) !== undefined);
-}
-
-export function marksAlong(route: RoutePoint[]): Mark[] {
-  let meters = 0;
-  return route.map((point, index) => {
-    const previous = route[index - 1];
-    if (previous && !point.startsStretch) meters += metersBetween(previous, point);
-    return { t: point.t, meters };
-  });
 }
