@@ -28,7 +28,7 @@ export const COURSES = {
   park: courseFrom('Park', 5205, PARK_SKETCH),
   pond: courseFrom('Pond', 1005, POND_SKETCH),
   lake: courseFrom('Lake', 3005, POND_SKETCH),
-  river: courseFrom('River', 21_105, RIVER_SKETCH),
+  river: courseFrom('River', 21_115, RIVER_SKETCH),
 };
 
 export type CourseCode = keyof typeof COURSES;
