@@ -42,6 +42,24 @@ it('leaves a pause out', () => {
   expect(splitSeconds({ ...run, activeSeconds: 600 })).toEqual([300, 300]);
 });
 
+it('puts the time of a ride in its own split, and none of it in a pause', () => {
+  const unseen = (seconds: number, metersPerSecond: number) => [
+    { seconds: seconds - 1, metersPerSecond, hasSignal: false },
+    standing(1),
+  ];
+  const run = recordingAlong([
+    moving(500),
+    ...unseen(600, 0),
+    moving(1000),
+    ...unseen(200, 14),
+    moving(500),
+  ]);
+  run.route[151].startsStretch = true;
+  run.route[452].startsStretch = true;
+
+  expect(splitSeconds({ ...run, meters: 2000, activeSeconds: 800 })).toEqual([300, 500]);
+});
+
 it('keeps a stop without a pause in its split', () => {
   const run = recordingAlong([moving(500), standing(60), moving(1500)]);
 

@@ -22,7 +22,7 @@ export function evenTimeline(run: RunTotals): [Mark, Mark] {
 /**
  * Lays a run's figures along its route, or gives nothing where the route does not tell the whole
  * run. Active time that no stretch accounts for goes first before and after the route (the wait
- * for a fix, a ride home), and then into the gaps between stretches, which are mostly pauses.
+ * for a fix, a ride home), and then into the gaps between stretches.
  */
 export function routeTimeline(run: RunTotals, route: RoutePoint[] = []): Timeline | undefined {
   const marks = marksAlong(route);
@@ -34,14 +34,14 @@ export function routeTimeline(run: RunTotals, route: RoutePoint[] = []): Timelin
   const spareSeconds = Math.max(0, run.activeSeconds - last.seconds);
   const headSeconds = clamp(secondsBetween(start, first), spareSeconds);
   const tailSeconds = clamp(secondsBetween(last, end), spareSeconds - headSeconds);
-  const gapSecondsBefore = (mark: Mark): number => secondsBetween(first, mark) - mark.seconds;
-  const gapScale = (spareSeconds - headSeconds - tailSeconds) / Math.max(1, gapSecondsBefore(last));
+  const gapSeconds = spareSeconds - headSeconds - tailSeconds;
+  const gapShares = gapSharesAlong(route);
   const timeScale = Math.min(1, run.activeSeconds / last.seconds);
 
-  const scaled = marks.map((mark) => ({
+  const scaled = marks.map((mark, index) => ({
     t: mark.t,
     meters: (mark.meters / last.meters) * run.meters,
-    seconds: headSeconds + mark.seconds * timeScale + gapSecondsBefore(mark) * gapScale,
+    seconds: headSeconds + mark.seconds * timeScale + gapSeconds * (gapShares[index] ?? 0),
   }));
   return [start, ...scaled, end];
 }
@@ -78,6 +78,22 @@ export function marksAlong(route: RoutePoint[]): Mark[] {
     }
     return { t: point.t, meters, seconds: milliseconds / 1000 };
   });
+}
+
+/**
+ * The share of a route's gaps that lies before each point. A gap weighs its length times its
+ * duration, so that a ride, which is active time, far outweighs a pause, which is not.
+ */
+function gapSharesAlong(route: RoutePoint[]): number[] {
+  let total = 0;
+  const weights = route.map((point, index) => {
+    const previous = route[index - 1];
+    if (previous && point.startsStretch) {
+      total += Math.max(1, metersBetween(previous, point) * secondsBetween(previous, point));
+    }
+    return total;
+  });
+  return weights.map((weight) => weight / Math.max(1, total));
 }
 
 function tellsWholeRun(routeEnd: Mark, run: RunTotals): boolean {
