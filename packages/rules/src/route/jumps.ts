@@ -1,14 +1,15 @@
 import { MAX_METERS_PER_SECOND } from '../counting';
 import type { Fix, RoutePoint } from '../types';
 import { secondsBetween, speedBetween } from './geometry';
-import { MAX_SUSTAINED_SPEED } from './speeds';
+import { MAX_SUSTAINED_SPEED, reportsFast } from './speeds';
 
 /** A fix that may be flagged as a new anchor, with no distance between it and the one before. */
 export type AnchoredFix = Fix & RoutePoint;
 
 const LONGEST_SPRINT_SECONDS = 20;
 const LONGEST_JUMP_SECONDS = 5;
-const FIRST_FIX_EXPIRY_SECONDS = 60;
+/** After this long without a fix, there is no telling what happened in between. */
+export const LONG_GAP_SECONDS = 60;
 
 /**
  * Returns a filter that holds back fixes which no runner could have reached. If the fixes come
@@ -23,7 +24,7 @@ export function createJumpFilter(): (fix: Fix) => AnchoredFix[] {
     first ??= fix;
     if (!anchor || canReach(anchor, fix)) {
       // A first fix that nothing follows is the phone's last known place, not the run's start.
-      const isStale = anchor === first && secondsBetween(first, fix) > FIRST_FIX_EXPIRY_SECONDS;
+      const isStale = anchor === first && secondsBetween(first, fix) > LONG_GAP_SECONDS;
       anchor = fix;
       strays = [];
       return [isStale ? { ...fix, startsStretch: true } : fix];
@@ -46,7 +47,11 @@ function anchorAnew(fixes: Fix[]): AnchoredFix[] {
   });
 }
 
-function canReach(from: RoutePoint, to: RoutePoint): boolean {
-  const couldBeSprint = secondsBetween(from, to) <= LONGEST_SPRINT_SECONDS;
+function canReach(from: Fix, to: Fix): boolean {
+  const seconds = secondsBetween(from, to);
+  // With its stops and bends, a drive without a signal can average a running pace.
+  if (seconds > LONG_GAP_SECONDS && (reportsFast(from) || reportsFast(to))) return false;
+
+  const couldBeSprint = seconds <= LONGEST_SPRINT_SECONDS;
   return speedBetween(from, to) <= (couldBeSprint ? MAX_METERS_PER_SECOND : MAX_SUSTAINED_SPEED);
 }

@@ -1,19 +1,21 @@
 import type { RoutePoint } from '../types';
-import { metersBetween, secondsBetween } from './geometry';
+import { cornersOf } from './corners';
+import { metersBetween, routeMeters, secondsBetween } from './geometry';
 import type { Reading } from './readings';
 import { reportsMoving } from './speeds';
-import { isStandingStill, straightMeters, turnMeters } from './steps';
+import { straightMeters, wobbleMeters, worstErrorMeters } from './steps';
 
-/** A fix is all but sure to lie within this many times its stated accuracy. */
-const WORST_ERROR_IN_ACCURACIES = 3;
+/** A fix that is this many times as accurate as the first shows that the receiver was warming up. */
+const WARM_UP_RATIO = 1.5;
 /** A line that is this much longer than the reported speed explains was not all run. */
-const UNEXPLAINED_RATIO = 1.5;
+const UNEXPLAINED_RATIO = 1.2;
+const MOST_FIXES_IN_A_STEP = 30;
 
 /** A point with the length of the line up to it. */
 type Vertex = { point: RoutePoint; meters: number };
 
-/** The triangle that a new fix makes with the line's last step. A new stretch has no such step. */
-type Corner = { onwardMeters: number; lastStep?: { meters: number; shortcutMeters: number } };
+/** A straight piece of the line, with the readings that have come since its start. */
+type Step = { from: Vertex; readings: Reading[] };
 
 export type Line = {
   add(reading: Reading): void;
@@ -23,25 +25,38 @@ export type Line = {
   points(): RoutePoint[];
 };
 
-/** The route itself: of the readings that it is given, it keeps those that show real movement. */
+/** The route itself: straight steps through the readings, which keep corners and skip wobble. */
 export function createLine(): Line {
   let vertices: Vertex[] = [];
+  /** The last step, for as long as it may be redrawn. */
+  let openStep: Step | undefined;
 
   function add(reading: Reading): void {
     if (correctsFirstFix(reading)) vertices = [];
 
     const tip = vertices.at(-1);
-    const base = tip?.point.startsStretch ? undefined : vertices.at(-2);
-    if (!tip || reading.startsStretch) {
-      // A stretch of one point is no line, and is often a bad fix.
-      if (!base) vertices.pop();
-      append(reading);
-    } else if (!isStandingStill(reading)) {
-      const corner = measureCorner(base, tip, reading);
-      if (!isBelievable(corner, reading)) return;
-      if (straightens(corner, reading)) vertices.pop();
-      append(reading);
+    if (!tip || reading.startsStretch) startStretch(reading);
+    else redrawStep(openStep ?? { from: tip, readings: [] }, reading);
+  }
+
+  function startStretch(reading: Reading): void {
+    // A stretch of one point is no line, and is often a bad fix.
+    if (vertices.length === 1 || vertices.at(-1)?.point.startsStretch) vertices.pop();
+    append(reading);
+    openStep = undefined;
+  }
+
+  /** Draws the step out to a new reading, by way of any bends, unless that shortens the line. */
+  function redrawStep(step: Step, reading: Reading): void {
+    const onward = [...bendsOf(step, reading), reading];
+    let { from } = step;
+    if (from.meters + routeMeters([from.point, ...onward]) > meters()) {
+      cutAfter(from.point.t);
+      onward.forEach(append);
+      from = vertices.at(-2) ?? from;
     }
+    const readings = [...step.readings, reading].filter(({ t }) => t > from.point.t);
+    openStep = readings.length < MOST_FIXES_IN_A_STEP ? { from, readings } : undefined;
   }
 
   /** A receiver that is warming up glides from a poor first fix to where the runner really is. */
@@ -49,14 +64,14 @@ export function createLine(): Line {
     const first = vertices[0]?.point;
     return (
       first !== undefined &&
-      meters() < first.acc * WORST_ERROR_IN_ACCURACIES &&
-      reading.acc <= first.acc / 2 &&
+      meters() < worstErrorMeters(first) &&
+      reading.acc <= first.acc / WARM_UP_RATIO &&
       reportsMoving(reading) &&
       meters() > reading.recentSpeed * secondsBetween(first, reading) * UNEXPLAINED_RATIO
     );
   }
 
-  function append({ lat, lng, t, acc, startsStretch }: Reading): void {
+  function append({ lat, lng, t, acc, startsStretch }: RoutePoint): void {
     const point = { lat, lng, t, acc };
     const tip = vertices.at(-1);
     if (!tip) {
@@ -68,42 +83,33 @@ export function createLine(): Line {
     }
   }
 
+  function cutAfter(t: number): void {
+    vertices.splice(vertices.findLastIndex(({ point }) => point.t <= t) + 1);
+  }
+
+  function takeBackTo(t: number): void {
+    const stillRun = openStep?.readings.filter((reading) => reading.t <= t) ?? [];
+    cutAfter(Math.min(t, openStep?.from.point.t ?? t));
+    openStep = undefined;
+    stillRun.forEach(add);
+  }
+
   function meters(): number {
     return vertices.at(-1)?.meters ?? 0;
   }
 
-  return {
-    add,
-    takeBackTo(t) {
-      vertices.splice(vertices.findLastIndex(({ point }) => point.t <= t) + 1);
-    },
-    meters,
-    points: () => vertices.map(({ point }) => point),
-  };
+  return { add, takeBackTo, meters, points: () => vertices.map(({ point }) => point) };
 }
 
-function measureCorner(base: Vertex | undefined, tip: Vertex, reading: Reading): Corner {
-  return {
-    onwardMeters: metersBetween(tip.point, reading),
-    lastStep: base && {
-      meters: tip.meters - base.meters,
-      shortcutMeters: metersBetween(base.point, reading),
-    },
-  };
-}
-
-/** A fix that carries on ahead is believed at once; a sharp turn, once it has gone far enough. */
-function isBelievable({ onwardMeters, lastStep }: Corner, reading: Reading): boolean {
-  if (onwardMeters === 0) return false;
-  if (onwardMeters > turnMeters(reading)) return true;
-  if (!lastStep) return reportsMoving(reading);
-
-  const rightAngleShortcutMeters = Math.hypot(lastStep.meters, onwardMeters);
-  return lastStep.shortcutMeters > rightAngleShortcutMeters;
-}
-
-/** A short step is drawn out to the new fix, unless that comes back: then its tip is a turn. */
-function straightens({ lastStep }: Corner, reading: Reading): boolean {
-  if (!lastStep) return false;
-  return lastStep.meters < straightMeters(reading) && lastStep.shortcutMeters > lastStep.meters;
+/**
+ * A step bends at its corners, and where it has grown long. That bend is put more than a wobble
+ * behind the runner, so that turning back just after it still shows as a corner.
+ */
+function bendsOf({ from, readings }: Step, latest: Reading): RoutePoint[] {
+  const noiseMeters = wobbleMeters(latest);
+  const corners = cornersOf([from.point, ...readings, latest], noiseMeters);
+  const start = corners.at(-1) ?? from.point;
+  const end = readings.findLast((reading) => metersBetween(reading, latest) > noiseMeters);
+  const isLong = end && end.t > start.t && metersBetween(start, end) > straightMeters(latest);
+  return isLong ? [...corners, end] : corners;
 }

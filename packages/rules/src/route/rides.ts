@@ -1,6 +1,7 @@
-import type { RoutePoint } from '../types';
+import type { Fix } from '../types';
 import { metersBetween, secondsBetween } from './geometry';
-import { MAX_SUSTAINED_SPEED, MIN_MOVING_SPEED } from './speeds';
+import { LONG_GAP_SECONDS } from './jumps';
+import { MAX_SUSTAINED_SPEED, MIN_MOVING_SPEED, reportsFast } from './speeds';
 
 /** Speed is judged over hops of this length, which GPS noise hardly changes. */
 const HOP_SECONDS = 5;
@@ -10,14 +11,15 @@ const MAX_LEAD_METERS = 120;
 const MAX_GAIN_PER_HOP_METERS = 30;
 /** A lead is lost slowly, so that the bursts of stop-and-go traffic add up. */
 const RECOVERY_METERS_PER_SECOND = 1;
-const ON_FOOT_SECONDS = 60;
+/** A ride ends in a crawl through side streets and car parks, so it takes longer to rule out. */
+const ON_FOOT_SECONDS = { beforeRide: 60, afterRide: 120 };
 const LONGEST_SLOW_START_SECONDS = 300;
 
 /** A time, and the length of all hops up to it. */
 type Moment = { t: number; meters: number };
 
 export type RideDetector = {
-  add(point: RoutePoint): void;
+  add(point: Fix): void;
   /** Leaves the way to the next point out, as after a pause. */
   skipAhead(): void;
   /** The ride in progress. What follows `until` may yet turn out to be on foot. */
@@ -27,48 +29,50 @@ export type RideDetector = {
 
 /**
  * A ride shows itself by gaining more on the fastest sustained running speed than a sprint can. It
- * reaches back to where the vehicle pulled away, and on to the next unbroken minute at a foot pace.
+ * reaches back to where the vehicle pulled away, and on to two unbroken minutes at a foot pace.
  */
 export function createRideDetector(): RideDetector {
-  let hopStart: RoutePoint | undefined;
+  let hopStart: Fix | undefined;
   let hoppedMeters = 0;
   let leadMeters = 0;
   let footPaceSince: Moment = { t: 0, meters: 0 };
-  let pulledAway: Moment | undefined;
+  let burstStarts: Moment[] = [];
   let rideStart: Moment | undefined;
   let pastRidesMeters = 0;
 
-  function addHop(from: RoutePoint, to: RoutePoint): void {
+  function addHop(from: Fix, to: Fix): void {
     const meters = metersBetween(from, to);
     const seconds = secondsBetween(from, to);
-    const isFast = meters / seconds > MAX_SUSTAINED_SPEED;
+    const isFast = meters / seconds > MAX_SUSTAINED_SPEED || reportsFast(to);
     const isStanding = meters / seconds < MIN_MOVING_SPEED;
+    const isUnseen = seconds > LONG_GAP_SECONDS;
 
-    if (isFast && !continuesLastBurst(from)) {
-      pulledAway = isOnFootAt(from) ? { t: from.t, meters: hoppedMeters } : footPaceSince;
-    }
+    if (isFast && leadMeters === 0) startBurst(from);
     hoppedMeters += meters;
     leadMeters = Math.max(0, leadMeters + leadGained(meters, seconds));
-    if (isFast || isStanding) footPaceSince = { t: to.t, meters: hoppedMeters };
+    if (isFast || isStanding || isUnseen) footPaceSince = { t: to.t, meters: hoppedMeters };
 
     if (isOnFootAt(to)) returnToFoot();
-    else if (leadMeters > MAX_LEAD_METERS) rideStart = pulledAway;
+    else if (leadMeters > MAX_LEAD_METERS) rideStart ??= burstStarts[0];
   }
 
   /** Sprints with standing rests look like traffic, so a drive home takes only the last of them. */
-  function continuesLastBurst(point: RoutePoint): boolean {
-    if (!pulledAway) return false;
-    if (rideStart || leadMeters > 0) return true;
-    return secondsBetween(pulledAway, point) <= LONGEST_SLOW_START_SECONDS;
+  function startBurst(point: Fix): void {
+    const start = isOnFootAt(point) ? { t: point.t, meters: hoppedMeters } : footPaceSince;
+    const recentStarts = burstStarts.filter(
+      (earlier) => secondsBetween(earlier, point) <= LONGEST_SLOW_START_SECONDS,
+    );
+    burstStarts = [...recentStarts, start];
   }
 
-  function isOnFootAt(point: RoutePoint): boolean {
-    return secondsBetween(footPaceSince, point) >= ON_FOOT_SECONDS;
+  function isOnFootAt(point: Fix): boolean {
+    const neededSeconds = rideStart ? ON_FOOT_SECONDS.afterRide : ON_FOOT_SECONDS.beforeRide;
+    return secondsBetween(footPaceSince, point) >= neededSeconds;
   }
 
   function returnToFoot(): void {
     pastRidesMeters = rideMeters();
-    pulledAway = undefined;
+    burstStarts = [];
     rideStart = undefined;
     leadMeters = 0;
   }

@@ -18,3 +18,8 @@ export function reportsStanding(fix: Fix): boolean {
 export function reportsMoving(fix: Fix): boolean {
   return (reportedSpeed(fix) ?? 0) >= MIN_MOVING_SPEED;
 }
+
+/** Faster than anyone keeps up on foot: a sprint or a vehicle. */
+export function reportsFast(fix: Fix): boolean {
+  return (reportedSpeed(fix) ?? 0) > MAX_SUSTAINED_SPEED;
+}

@@ -55,6 +55,19 @@ it('leaves out the slow way through a car park at both ends of a ride', () => {
   expect(measure(fixesAlong([moving(1000), ...ride])).meters).toBe(1000);
 });
 
+it('leaves out a crawl of a minute and a half at the end of a ride', () => {
+  const fixes = fixesAlong([moving(1000), driving(5, 50), driving(1.5, 15)]);
+
+  expect(measure(fixes).meters).toBe(1000);
+});
+
+it('leaves out a drive whose signal is lost, though it averages a running pace', () => {
+  const unseen = { ...driving(10, 15), hasSignal: false };
+  const ride = [moving(50, 10), unseen, moving(50, 10)];
+
+  expect(measure(fixesAlong(ride)).meters).toBeLessThanOrEqual(100);
+});
+
 it('takes at most five minutes of sprints and standing rests for the drive that follows', () => {
   const sprints = repeat(20, [moving(100, 8), standing(90)]);
 

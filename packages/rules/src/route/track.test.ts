@@ -75,6 +75,15 @@ describe('a pause', () => {
     expect(track.meters()).toBe(1000);
   });
 
+  it('takes back no more than it must from a noisy line', () => {
+    const fixes = fixesAlong([moving(1000)], { noiseMeters: 3 });
+    const track = trackOf(fixes);
+
+    track.pause(at(298));
+
+    expect(track.meters()).toBeGreaterThanOrEqual(trackOf(fixes.slice(0, 299)).meters());
+  });
+
   it('does not turn a drive during it into a ride', () => {
     const track = createTrack(ROUTE_STARTED_AT);
     track.pause(at(300));

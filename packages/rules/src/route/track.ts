@@ -5,7 +5,7 @@ import { createLine } from './line';
 import { createMotionSensor, type Motion } from './motion';
 import { createReader, type Reading } from './readings';
 import { createRideDetector } from './rides';
-import { createSpeedGate } from './speed-gate';
+import { createStandingGate } from './standing-gate';
 
 const WORST_ACCURACY_METERS = 50;
 
@@ -31,7 +31,7 @@ export function createTrack(startedAtMs: number): Track {
   const read = createReader();
   const sensor = createMotionSensor();
   const rides = createRideDetector();
-  const gate = createSpeedGate();
+  const gate = createStandingGate();
   const line = createLine();
   // The time before the start is a pause like any other: the fix after it starts a stretch.
   const pausesAhead = [{ from: -Infinity, to: startedAtMs }];

@@ -1,4 +1,4 @@
-import { moveBy, type Position } from '../route/geometry';
+import { moveBy, type Offset, type Position } from '../route/geometry';
 import { sumOf } from '../sum-of';
 import type { Fix, Recording, RoutePoint } from '../types';
 import { aRecording } from './builders';
@@ -17,8 +17,10 @@ export type FixOptions = {
   startedAt?: number;
   origin?: Position;
   acc?: number;
-  /** The standard deviation of each fix's own error, both northward and eastward. */
+  /** The standard deviation of each fix's error, both northward and eastward. */
   noiseMeters?: number;
+  /** How long an error takes to fade, so that it drifts as a real receiver's does. */
+  driftSeconds?: number;
   reportedSpeed?: 'true' | 'none' | 'zero';
   seed?: number;
 };
@@ -36,14 +38,13 @@ export function standing(seconds: number): Leg {
 
 /** A fix at the start, then about one a second, with one at the very end of each leg. */
 export function fixesAlong(legs: Leg[], options: FixOptions = {}): Fix[] {
-  const { acc = 5, noiseMeters = 0, reportedSpeed = 'true', seed = 1 } = options;
-  const noise = seededNoise(seed);
+  const { acc = 5, noiseMeters = 0, driftSeconds = 0, reportedSpeed = 'true', seed = 1 } = options;
+  const nextError = seededErrors(seed, noiseMeters, driftSeconds);
   let position = options.origin ?? ROUTE_ORIGIN;
   let t = options.startedAt ?? ROUTE_STARTED_AT;
 
   function fixHere(metersPerSecond: number): Fix {
-    const error = { eastMeters: noise() * noiseMeters, northMeters: noise() * noiseMeters };
-    const fix: Fix = { ...moveBy(position, error), t: Math.round(t), acc };
+    const fix: Fix = { ...moveBy(position, nextError()), t: Math.round(t), acc };
     if (reportedSpeed !== 'none') fix.speed = reportedSpeed === 'true' ? metersPerSecond : 0;
     return fix;
   }
@@ -100,6 +101,21 @@ export function seededRandom(seed: number): () => number {
   return () => {
     state = (state * 48_271) % modulus;
     return state / modulus;
+  };
+}
+
+/** One position error a second, each of which keeps a share of the one before. */
+function seededErrors(seed: number, noiseMeters: number, driftSeconds: number): () => Offset {
+  const noise = seededNoise(seed);
+  const keptShare = driftSeconds > 0 ? Math.exp(-1 / driftSeconds) : 0;
+  const freshMeters = noiseMeters * Math.sqrt(1 - keptShare ** 2);
+  let error = { eastMeters: 0, northMeters: 0 };
+  return () => {
+    error = {
+      eastMeters: error.eastMeters * keptShare + noise() * freshMeters,
+      northMeters: error.northMeters * keptShare + noise() * freshMeters,
+    };
+    return error;
   };
 }
 
