@@ -27,6 +27,7 @@ function project(platform, otherPlatform) {
     setupFilesAfterEnv: [
       '@shopify/react-native-skia/jestSetup',
       '<rootDir>/test/setup/jest-mocks.js',
+      '<rootDir>/test/setup/phones.ts',
       '<rootDir>/test/setup/query.ts',
     ],
   };

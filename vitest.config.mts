@@ -15,7 +15,7 @@ export default defineConfig({
           name: 'logic',
           include: ['**/*.test.ts'],
           exclude: ['**/node_modules/**', 'device/**', 'test/prebuild/**'],
-          setupFiles: ['test/setup/query.ts'],
+          setupFiles: ['test/setup/phones.ts', 'test/setup/query.ts'],
         },
       },
       {

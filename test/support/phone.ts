@@ -10,6 +10,7 @@ import type { Services } from '@/hooks/use-services';
 
 import { createFakeApi, FAKE_API_URL, type FakeApi } from '../fake-api';
 import { mortalDevice } from './mortal-device';
+import { openPhones } from './open-phones';
 
 export const RUNNER = 'runner';
 
@@ -24,13 +25,6 @@ export type PhoneOptions = {
   server?: FakeApi;
   disk?: MemoryStorage;
 };
-
-const openPhones = new Set<{ kill(): void }>();
-
-afterEach(() => {
-  openPhones.forEach((phone) => phone.kill());
-  openPhones.clear();
-});
 
 /** Lets everything finish that waits for no timer: storage, the fake API and their listeners. */
 export async function settle() {

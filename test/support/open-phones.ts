@@ -1,0 +1,1 @@
+export const openPhones = new Set<{ kill(): void }>();
