@@ -54,6 +54,13 @@ it('refuses to start, naming the setting, without its database', async () => {
   await expect(startProductionServer(`${databaseUrl}_missing`)).rejects.toThrow('DATABASE_URL');
 });
 
+it('stops cleanly when the stop signal is sent to npm start', async () => {
+  const quietNpm = { npm_config_update_notifier: 'false' };
+  const server = await startProductionServer(databaseUrl, quietNpm, ['npm', 'start']);
+
+  expect(await server.stop('SIGTERM')).toBe(0);
+});
+
 describe('once running', () => {
   let server: ProductionServer;
   beforeEach(async () => {

@@ -20,6 +20,7 @@ it.each([
   ['PUBLIC_URL', 'http://api.kilopaw.invalid'],
   ['TRUSTED_PROXIES', 'true'],
   ['PORT', 'eighty'],
+  ['DATABASE_URL', 'postgres://kilopaw:pass#word@127.0.0.1/kilopaw'],
 ])('names %s when it is "%s"', (name, value) => {
   expect(() => readSettings({ ...required, [name]: value })).toThrow(name);
 });
@@ -36,6 +37,16 @@ it('reads a list with spaces', () => {
   const settings = readSettings({ ...required, TRUSTED_PROXIES: '10.0.0.0/8, ::1' });
 
   expect(settings.TRUSTED_PROXIES).toEqual(['10.0.0.0/8', '::1']);
+});
+
+it('reads a list that ends in a comma', () => {
+  expect(readSettings({ ...required, TRUSTED_PROXIES: '::1,' }).TRUSTED_PROXIES).toEqual(['::1']);
+});
+
+it('takes a database address with no host', () => {
+  const DATABASE_URL = 'postgres://kilopaw@/kilopaw?host=/run/postgresql';
+
+  expect(readSettings({ ...required, DATABASE_URL })).toMatchObject({ DATABASE_URL });
 });
 
 it('drops the slash at the end of the public address', () => {

@@ -5,14 +5,16 @@ const MIN_DISTINCT_SECRET_CHARACTERS = 12;
 
 const httpsAddress = z.url({ protocol: /^https$/, error: 'must be an https:// address' });
 const required = z.string({ error: 'must be set' });
-const list = z.string().transform((text) => text.split(',').map((entry) => entry.trim()));
+const list = z.string().transform((text) => text.split(/[\s,]+/).filter(Boolean));
 const positiveInteger = z.coerce.number({ error: 'must be a number' }).int().positive();
 const proxyAddress = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], {
   error: 'must list IP addresses or CIDR ranges',
 });
 
 const settingsSchema = z.object({
-  DATABASE_URL: required.regex(/^postgres(ql)?:\/\//, 'must be a postgres:// address'),
+  DATABASE_URL: required
+    .regex(/^postgres(ql)?:\/\//, 'must be a postgres:// address')
+    .refine(isDatabaseAddress, 'must be a URL: write #, / and ? in a password as %23, %2F and %3F'),
   DATABASE_POOL_SIZE: positiveInteger.default(10),
   PUBLIC_URL: httpsAddress.transform((address) => address.replace(/\/+$/, '')),
   TOKEN_SECRET: required.refine(isStrongSecret, {
@@ -47,4 +49,9 @@ function isStrongSecret(secret: string): boolean {
   return (
     secret.length >= MIN_SECRET_LENGTH && new Set(secret).size >= MIN_DISTINCT_SECRET_CHARACTERS
   );
+}
+
+/** `pg` also takes an address with no host, for a Unix socket. */
+function isDatabaseAddress(address: string): boolean {
+  return URL.canParse(address.replace('@/', '@localhost/'));
 }

@@ -32,13 +32,16 @@ export async function buildProductionServer(): Promise<void> {
 export async function startProductionServer(
   databaseUrl: string,
   environment: Record<string, string> = {},
+  [command, ...args]: [string, ...string[]] = [process.execPath, BUILT_SERVER],
 ): Promise<ProductionServer> {
   const port = Number(environment.PORT ?? (await getPort({ host: '127.0.0.1' })));
-  const child = spawn(process.execPath, [BUILT_SERVER], {
+  const child = spawn(command, args, {
+    cwd: BACKEND_FOLDER,
     env: {
       ...localEnvironment(databaseUrl),
       NODE_ENV: 'production',
       PGPASSWORD: process.env.PGPASSWORD,
+      PATH: process.env.PATH,
       HOME: process.env.HOME,
       PORT: String(port),
       LOG_LEVEL: 'info',
