@@ -90,6 +90,7 @@ CREATE TABLE "runs" (
 	"id" uuid NOT NULL,
 	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "runs_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"facts" json NOT NULL,
+	"digest" json NOT NULL,
 	"trimmed_to" timestamp with time zone,
 	CONSTRAINT "runs_user_id_id_pk" PRIMARY KEY("user_id","id"),
 	CONSTRAINT "runs_facts_id" CHECK ("runs"."facts" ->> 'id' = "runs"."id"::text)

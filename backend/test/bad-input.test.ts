@@ -26,6 +26,8 @@ describe('a recording is refused, naming the field,', () => {
     ['an impossible longitude', 'route.0.lng', { route: [{ ...point, lng: -181 }] }],
     ['points out of order', 'route', { route: [point, { ...point, t: point.t - 1 }] }],
     ['a point in the far future', 'route', { route: [{ ...point, t: 1e17 }] }],
+    ['a point timed in seconds', 'route.0.t', { route: [{ ...point, t: point.t / 1000 }] }],
+    ['a point with no accuracy', 'route.0.acc', { route: [{ ...point, acc: undefined }] }],
     ['a route indoors', 'route', { mode: 'indoor', route: [point] }],
     ['a distance that overflows', 'meters', { meters: 2 ** 31 }],
     ['a negative distance', 'meters', { meters: -1 }],
@@ -121,7 +123,18 @@ describe('a body', () => {
 
     const answer = await send(backend, 'PATCH /me', { token, headers, body: '{}' });
 
-    expect(answer.body).toMatchObject({ status: 415, code: 'invalid-request' });
+    expect(answer.body).toMatchObject({
+      ...refusalOf('Content-Type', 415),
+      code: 'invalid-request',
+    });
+  });
+
+  it('is refused in another encoding, which would garble its text', async () => {
+    const body = Buffer.from(JSON.stringify({ id: anId(), name: 'Zoë' }), 'latin1');
+
+    const answer = await send(backend, 'POST /pets', { token, body });
+
+    expect(answer.body).toMatchObject({ status: 400, message: expect.stringContaining('UTF-8') });
   });
 
   it('is not needed by a DELETE that declares JSON', async () => {

@@ -103,6 +103,18 @@ describe('deleting a run', () => {
     expect(await api.getRun(runId)).toMatchObject({ counted: true });
   });
 
+  it('keeps a form that the freed duplicate reached, once that is hidden', async () => {
+    const longer = anImport({ meters: 50_000 });
+    const own = aRecording({ meters: 49_000, startedAt: longer.startedAt });
+    const { api, runId } = await aRunnerWithRun(backend, own);
+    const { run } = await api.putRun(anId(), longer);
+    await api.deleteRun(runId);
+
+    const { pets } = await api.editRun(run.id, { hidden: true });
+
+    expect(pets).toMatchObject([{ meters: 0, form: 2 }]);
+  });
+
   it('is refused for an import', async () => {
     const { api, runId } = await aRunnerWithRun(backend, anImport());
 

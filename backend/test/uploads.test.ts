@@ -55,6 +55,29 @@ describe('an upload', () => {
     expect(run.meters).toBe(5000);
   });
 
+  it('rounds fractional figures to the nearest whole', async () => {
+    const { api } = await aRunner(backend);
+    const fractions = { meters: 4999.8, activeSeconds: 1800.4, avgHeartRate: 151.5 };
+
+    const { run } = await api.putRun(anId(), aRecording(fractions));
+
+    expect(run).toMatchObject({ meters: 5000, activeSeconds: 1800, avgHeartRate: 152 });
+  });
+
+  it.each([
+    { petId: null, route: null, steps: null, avgHeartRate: null, externalId: null },
+    { sourceName: '' },
+    { route: [] },
+  ])('takes %j as left out', async (empties) => {
+    const [clean, other] = [await aRunner(backend), await aRunner(backend)];
+    const { run } = await clean.api.putRun(anId(), aRecording());
+    const body = { ...aRecording(), ...empties };
+
+    const answer = await send(backend, `PUT /runs/${run.id}`, { token: other.token, body });
+
+    expect(answer.body).toHaveProperty('run', { ...run, petId: other.petId });
+  });
+
   it('drops fields that it does not know', async () => {
     const { token } = await aRunner(backend);
     const body = { ...aRecording(), gemsAwarded: 999, cadence: 170 };

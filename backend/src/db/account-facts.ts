@@ -1,14 +1,50 @@
-import type { AccountFacts, RunFacts } from '@kilopaw/rules';
-import { eq, sql } from 'drizzle-orm';
+import type { AccountFacts, RunFacts, TimedRun } from '@kilopaw/rules';
+import { sql } from 'drizzle-orm';
 
 import type { Queries } from './database';
-import { deletedRuns, ownedItems, petActivations, pets, runs, type users } from './tables';
+import { fromDigest, type RunDigest } from './run-digest';
+import type { users } from './tables';
+import { toIsoString } from './tables/columns';
 
-export async function loadAccountFacts(
+export type UserRow = typeof users.$inferSelect;
+
+export type FactsToSettle = AccountFacts<TimedRun>;
+
+export function loadAccountFacts(tx: Queries, user: UserRow): Promise<AccountFacts> {
+  return loadFacts<RunFacts>(tx, user, 'facts');
+}
+
+export async function loadFactsToSettle(tx: Queries, user: UserRow): Promise<FactsToSettle> {
+  const facts = await loadFacts<RunDigest>(tx, user, 'digest');
+  return { ...facts, runs: facts.runs.map(fromDigest) };
+}
+
+/** One statement, since each further one would add a round trip to the time that a lock is held. */
+async function loadFacts<Run>(
   tx: Queries,
-  user: typeof users.$inferSelect,
-): Promise<AccountFacts> {
-  const activations = await loadActivations(tx, user.id);
+  user: UserRow,
+  runColumn: 'facts' | 'digest',
+): Promise<AccountFacts<Run>> {
+  const { rows } = await tx.execute<Omit<AccountFacts<Run>, 'user'>>(sql`select
+    (select coalesce(json_agg(${sql.identifier(runColumn)} order by position), '[]')
+      from runs where user_id = ${user.id}) as runs,
+    (select coalesce(json_agg(run_id order by run_id), '[]')
+      from deleted_runs where user_id = ${user.id}) as "deletedRunIds",
+    (select coalesce(json_agg(json_build_object(
+      'id', id, 'name', name, 'coat', coat, 'form', form, 'adoptedAt', adopted_at
+    ) order by position), '[]') from pets where user_id = ${user.id}) as pets,
+    (select coalesce(json_agg(json_build_object(
+      'petId', pet_id, 'activatedAt', activated_at
+    ) order by position), '[]') from pet_activations where user_id = ${user.id}) as "petActivations",
+    (select coalesce(json_agg(json_build_object(
+      'id', id, 'itemCode', item_code, 'petId', pet_id, 'equipped', equipped,
+      'pricePaid', price_paid, 'boughtAt', bought_at
+    ) order by bought_at, id), '[]') from owned_items where user_id = ${user.id}) as "ownedItems"
+  `);
+  const [lists] = rows;
+  if (!lists) throw new Error('The select returned no row.');
+
+  const { pets, runs, ownedItems, petActivations, deletedRunIds } = lists;
   return {
     user: {
       id: user.id,
@@ -17,55 +53,15 @@ export async function loadAccountFacts(
       units: user.units,
       healthImport: user.healthImport,
       strideMeters: user.strideMeters,
-      activePetId: activations.at(-1)?.petId ?? null,
+      activePetId: petActivations.at(-1)?.petId ?? null,
     },
-    pets: await loadPets(tx, user.id),
-    runs: await loadRuns(tx, user.id),
-    ownedItems: await loadOwnedItems(tx, user.id),
-    petActivations: activations,
-    deletedRunIds: await loadDeletedRunIds(tx, user.id),
+    pets: pets.map((pet) => ({ ...pet, adoptedAt: toIsoString(pet.adoptedAt) })),
+    runs,
+    ownedItems: ownedItems.map((item) => ({ ...item, boughtAt: toIsoString(item.boughtAt) })),
+    petActivations: petActivations.map(({ petId, activatedAt }) => ({
+      petId,
+      activatedAt: toIsoString(activatedAt),
+    })),
+    deletedRunIds,
   };
-}
-
-function loadPets(tx: Queries, userId: string): Promise<AccountFacts['pets']> {
-  const { id, name, coat, form, adoptedAt } = pets;
-  return tx
-    .select({ id, name, coat, form, adoptedAt })
-    .from(pets)
-    .where(eq(pets.userId, userId))
-    .orderBy(pets.position);
-}
-
-function loadActivations(tx: Queries, userId: string): Promise<AccountFacts['petActivations']> {
-  const { petId, activatedAt } = petActivations;
-  return tx
-    .select({ petId, activatedAt })
-    .from(petActivations)
-    .where(eq(petActivations.userId, userId))
-    .orderBy(petActivations.position);
-}
-
-async function loadRuns(tx: Queries, userId: string): Promise<RunFacts[]> {
-  // One long document parses sooner than a short one for each run.
-  const all = sql<RunFacts[] | null>`json_agg(${runs.facts} order by ${runs.position})`;
-  const [row] = await tx.select({ all }).from(runs).where(eq(runs.userId, userId));
-  return row?.all ?? [];
-}
-
-export function loadOwnedItems(tx: Queries, userId: string): Promise<AccountFacts['ownedItems']> {
-  const { id, itemCode, petId, equipped, pricePaid, boughtAt } = ownedItems;
-  return tx
-    .select({ id, itemCode, petId, equipped, pricePaid, boughtAt })
-    .from(ownedItems)
-    .where(eq(ownedItems.userId, userId))
-    .orderBy(boughtAt, id);
-}
-
-async function loadDeletedRunIds(tx: Queries, userId: string): Promise<string[]> {
-  const rows = await tx
-    .select({ runId: deletedRuns.runId })
-    .from(deletedRuns)
-    .where(eq(deletedRuns.userId, userId))
-    .orderBy(deletedRuns.runId);
-  return rows.map((row) => row.runId);
 }

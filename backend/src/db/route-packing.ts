@@ -16,13 +16,13 @@ const STEPS_PER_ACCURACY_METER = 10;
 
 export function packRoute(route: RoutePoint[]): Buffer {
   const columns = [
-    route.map((point) => Math.round(point.lat * STEPS_PER_DEGREE)),
-    route.map((point) => Math.round(point.lng * STEPS_PER_DEGREE)),
-    route.map((point) => Math.round(point.t)),
-    route.map((point) => Math.round(point.acc * STEPS_PER_ACCURACY_METER)),
-    route.map((point) => (point.startsStretch ? 1 : 0)),
+    changesIn(route, (point) => point.lat * STEPS_PER_DEGREE),
+    changesIn(route, (point) => point.lng * STEPS_PER_DEGREE),
+    changesIn(route, (point) => point.t),
+    changesIn(route, (point) => point.acc * STEPS_PER_ACCURACY_METER),
+    changesIn(route, (point) => (point.startsStretch ? 1 : 0)),
   ];
-  const bytes = Buffer.concat(columns.map((column) => writeVarints(changesOf(column))));
+  const bytes = Buffer.concat(columns.map(writeVarints));
   // GPS noise has no long repeats to search for, so this packs as well as the default, sooner.
   const deflated = deflateRawSync(bytes, { strategy: constants.Z_RLE });
   return Buffer.concat([Buffer.of(FORMAT), deflated]);
@@ -56,9 +56,10 @@ export function unpackRoute(packed: Buffer): RoutePoint[] {
   return route;
 }
 
-function changesOf(values: number[]): number[] {
+function changesIn(route: RoutePoint[], valueOf: (point: RoutePoint) => number): number[] {
   let previous = 0;
-  return values.map((value) => {
+  return route.map((point) => {
+    const value = Math.round(valueOf(point));
     const change = value - previous;
     previous = value;
     return change;

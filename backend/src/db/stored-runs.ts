@@ -1,27 +1,53 @@
-import type { Recording, RoutePoint, RunFacts, RunSource } from '@kilopaw/rules';
+import {
+  toTimedRun,
+  type Recording,
+  type RoutePoint,
+  type RunFacts,
+  type RunSource,
+} from '@kilopaw/rules';
 import { and, eq, isNotNull, type SQL } from 'drizzle-orm';
 
 import type { Queries } from './database';
 import { packRoute, unpackRoute } from './route-packing';
+import { toDigest } from './run-digest';
 import { deletedRuns, recordings, runs } from './tables';
 
 /** A run's id means nothing without its owner's, so every query here takes both. */
 export type RunKey = { userId: string; runId: string };
 
-export async function loadTrimmedTo(tx: Queries, key: RunKey): Promise<string | null> {
-  const [run] = await tx.select({ trimmedTo: runs.trimmedTo }).from(runs).where(isRun(key));
-  return run?.trimmedTo ?? null;
+export type StoredRun = { facts: RunFacts; trimmedTo?: string | null };
+
+export async function loadRun(tx: Queries, key: RunKey): Promise<StoredRun | undefined> {
+  const { facts, trimmedTo } = runs;
+  const [run] = await tx.select({ facts, trimmedTo }).from(runs).where(isRun(key));
+  return run;
 }
 
-export async function saveRun(
+export async function loadImportedRun(
   tx: Queries,
-  key: RunKey,
-  run: { facts: RunFacts; trimmedTo?: string },
-): Promise<void> {
+  userId: string,
+  externalId: string,
+): Promise<RunFacts | undefined> {
+  const [run] = await tx
+    .select({ facts: runs.facts })
+    .from(recordings)
+    .innerJoin(runs, and(eq(runs.userId, recordings.userId), eq(runs.id, recordings.runId)))
+    .where(
+      and(
+        eq(recordings.userId, userId),
+        eq(recordings.source, 'import'),
+        eq(recordings.externalId, externalId),
+      ),
+    );
+  return run?.facts;
+}
+
+export async function saveRun(tx: Queries, key: RunKey, run: StoredRun): Promise<void> {
+  const columns = { ...run, digest: toDigest(toTimedRun(run.facts)) };
   await tx
     .insert(runs)
-    .values({ userId: key.userId, id: key.runId, ...run })
-    .onConflictDoUpdate({ target: [runs.userId, runs.id], set: run });
+    .values({ userId: key.userId, id: key.runId, ...columns })
+    .onConflictDoUpdate({ target: [runs.userId, runs.id], set: columns });
 }
 
 /** Its recordings and their routes go with it. */

@@ -10,8 +10,9 @@ export function writeVarints(numbers: number[]): Buffer {
   for (const number of numbers) {
     let rest = number < 0 ? -number * 2 - 1 : number * 2;
     while (rest >= BASE) {
-      bytes[length++] = BASE + (rest % BASE);
-      rest = Math.floor(rest / BASE);
+      const higherBits = Math.floor(rest / BASE);
+      bytes[length++] = BASE + (rest - higherBits * BASE);
+      rest = higherBits;
     }
     bytes[length++] = rest;
   }

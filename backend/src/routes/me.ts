@@ -2,7 +2,7 @@ import { strideMetersSchema, UNITS } from '@kilopaw/rules';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
-import { idSchema } from '../schemas/fields';
+import { anyDatetimeSchema, idSchema } from '../schemas/fields';
 import { accountSchema, noContentSchema, userSchema } from '../schemas/replies';
 import { callerOf } from '../server/authentication';
 import { deleteAccount, getAccount, getRevision } from '../services/accounts';
@@ -38,6 +38,7 @@ export const meRoutes: FastifyPluginAsyncZod = async (app) => {
         healthImport: z.boolean().optional(),
         strideMeters: strideMetersSchema.optional(),
         activePetId: idSchema.optional(),
+        activePetSince: anyDatetimeSchema.optional(),
       }),
       response: { 200: userSchema },
     },

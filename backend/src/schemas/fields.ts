@@ -8,8 +8,13 @@ export const idSchema = z.guid({ error: 'must be a UUID' }).toLowerCase();
 
 export const idParamsSchema = z.object({ id: idSchema });
 
-export const datetimeSchema = z.iso
-  .datetime({ offset: true, abort: true, error: 'must be an ISO 8601 date and time' })
+export const anyDatetimeSchema = z.iso.datetime({
+  offset: true,
+  abort: true,
+  error: 'must be a date and time like 2026-06-10T07:00:00Z or 2026-06-10T09:00:00+02:00',
+});
+
+export const datetimeSchema = anyDatetimeSchema
   .refine((text) => Date.parse(text) >= 0, 'must not be before 1970')
   .refine((text) => !isTooFarAhead(Date.parse(text)), 'must not be more than a year ahead')
   .overwrite((text) => new Date(text).toISOString());

@@ -37,16 +37,16 @@ export const recordingSchema = z
     startedAt: datetimeSchema,
     endedAt: datetimeSchema,
     utcOffsetMinutes: z.int().min(-LIMITS.utcOffsetMinutes).max(LIMITS.utcOffsetMinutes),
-    activeSeconds: z.int().min(0).max(LIMITS.activeSeconds),
-    meters: z.int().min(0).max(LIMITS.runMeters),
-    petId: idSchema.optional(),
-    route: routeSchema.optional(),
-    steps: z.int().min(0).max(LIMITS.steps).optional(),
-    strideMeters: strideMetersSchema.optional(),
-    avgHeartRate: z.int().min(0).max(LIMITS.heartRate).optional(),
-    sourceName: storableTextSchema.max(LIMITS.sourceNameLength).optional(),
-    externalId: storableTextSchema.max(LIMITS.externalIdLength).optional(),
-    rideMeters: z.int().min(0).max(LIMITS.rideMeters).optional(),
+    activeSeconds: amountUpTo(LIMITS.activeSeconds),
+    meters: amountUpTo(LIMITS.runMeters),
+    petId: optional(idSchema),
+    route: optional(routeSchema),
+    steps: optional(amountUpTo(LIMITS.steps)),
+    strideMeters: optional(strideMetersSchema),
+    avgHeartRate: optional(amountUpTo(LIMITS.heartRate)),
+    sourceName: optional(storableTextSchema.max(LIMITS.sourceNameLength)),
+    externalId: optional(storableTextSchema.max(LIMITS.externalIdLength)),
+    rideMeters: optional(amountUpTo(LIMITS.rideMeters)),
   })
   .refine((recording) => Date.parse(recording.endedAt) >= Date.parse(recording.startedAt), {
     path: ['endedAt'],
@@ -55,7 +55,34 @@ export const recordingSchema = z
   .refine((recording) => recording.mode === 'outdoor' || recording.route === undefined, {
     path: ['route'],
     error: 'must be left out of an indoor run',
+  })
+  .refine(isTimedInMilliseconds, {
+    path: ['route', 0, 't'],
+    error: 'must be in milliseconds since 1970',
   }) satisfies z.ZodType<Recording>;
+
+/** Health stores and watches measure in fractions. */
+function amountUpTo(most: number): z.ZodNumber {
+  return z.number().min(0).max(most).overwrite(Math.round);
+}
+
+/** Clients write "none" in several ways, and a run is not refused or cut to 0 m over which. */
+function optional<Schema extends z.ZodType>(
+  schema: Schema,
+): z.ZodOptional<z.ZodType<z.output<Schema> | undefined>> {
+  const unlessEmpty = (value: unknown): unknown => (isEmpty(value) ? undefined : value);
+  return z.preprocess(unlessEmpty, schema.optional()).optional();
+}
+
+function isEmpty(value: unknown): boolean {
+  return value === null || value === '' || (Array.isArray(value) && value.length === 0);
+}
+
+/** A time in seconds, or counted from the run's start, is a thousandth of the start or less. */
+function isTimedInMilliseconds({ route, startedAt }: Recording): boolean {
+  const isFarTooSmall = (route?.[0]?.t ?? Infinity) < Date.parse(startedAt) / 100;
+  return !isFarTooSmall;
+}
 
 /** Zod describes every fault that it finds, which takes seconds when each point has some. */
 function upToFirstFault(route: unknown): unknown {

@@ -29,6 +29,12 @@ function problemFor(error: FastifyError, request: FastifyRequest): Problem {
   if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
     return problemOf('too-large', `body: must be at most ${request.routeOptions.bodyLimit} bytes`);
   }
+  if (error.code === 'FST_ERR_CTP_INVALID_MEDIA_TYPE') {
+    return {
+      ...problemOf('invalid-request', 'Content-Type: must be application/json'),
+      status: 415,
+    };
+  }
 
   // Fastify's own refusals, such as of malformed JSON, say what is wrong and hold no data.
   const status = error.statusCode ?? 500;

@@ -1,3 +1,5 @@
+import { isUtf8 } from 'node:buffer';
+
 import type { FastifyInstance } from 'fastify';
 
 import { LIMITS } from '../config/limits';
@@ -6,6 +8,7 @@ import { Refusal } from '../services/refusal';
 const [QUOTE, BACKSLASH, COMMA] = Buffer.from('"\\,');
 const [OPEN_BRACKET, CLOSE_BRACKET, OPEN_BRACE, CLOSE_BRACE] = Buffer.from('[]{}');
 
+const NOT_UTF_8 = 'body: must be encoded as UTF-8';
 const TOO_DEEP = `body: must not be nested more than ${LIMITS.jsonDepth} levels deep`;
 const TOO_MANY_VALUES = `body: must not hold more than ${LIMITS.jsonValues} values`;
 
@@ -20,8 +23,8 @@ export function acceptOnlyJson(app: FastifyInstance): void {
       // Many clients send their JSON content type with a DELETE too.
       if (body.length === 0) return done(null, undefined);
 
-      const excess = findExcess(body);
-      if (excess) return done(new Refusal('invalid-request', excess));
+      const fault = isUtf8(body) ? findExcess(body) : NOT_UTF_8;
+      if (fault) return done(new Refusal('invalid-request', fault));
       return parseJson(request, body.toString(), done);
     },
   );

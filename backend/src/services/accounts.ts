@@ -1,9 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
-import { settleAccount, type Account, type AccountFacts } from '@kilopaw/rules';
+import { settleAccount, settleTotals, type Account, type Totals } from '@kilopaw/rules';
 import { and, eq } from 'drizzle-orm';
 
-import { loadAccountFacts } from '../db/account-facts';
+import {
+  loadAccountFacts,
+  loadFactsToSettle,
+  type FactsToSettle,
+  type UserRow,
+} from '../db/account-facts';
 import { inSnapshot, inTransaction, type Queries } from '../db/database';
 import { pets, users } from '../db/tables';
 import type { Context } from './context';
@@ -13,13 +18,13 @@ export type AccountAtRevision = { account: Account; revision: string };
 
 /**
  * The one way to change an account. It locks the user, so changes take turns across instances.
- * `change` writes its rows and returns the facts as they then stand, which are settled.
+ * `change` writes its rows, and passes the facts as they then stand to `settleChange`.
  */
-export function changeAccount(
+export function changeAccount<Result>(
   { db }: Context,
   userId: string,
-  change: (tx: Queries, facts: AccountFacts) => Promise<AccountFacts>,
-): Promise<Account> {
+  change: (tx: Queries, facts: FactsToSettle) => Promise<Result>,
+): Promise<Result> {
   return inTransaction(db, async (tx) => {
     const [user] = await tx
       .update(users)
@@ -28,11 +33,22 @@ export function changeAccount(
       .returning();
     if (!user) throw new Refusal('unauthorized');
 
-    const facts = await change(tx, await loadAccountFacts(tx, user));
-    const account = settleAccount(facts);
-    await saveFormsReached(tx, facts, account);
-    return account;
+    return change(tx, await loadFactsToSettle(tx, user));
   });
+}
+
+/** Also stores any form that a pet has reached, the one result that outlasts its runs. */
+export async function settleChange(tx: Queries, facts: FactsToSettle): Promise<Totals> {
+  const totals = settleTotals(facts);
+  const storedForms = new Map(facts.pets.map((pet) => [pet.id, pet.form]));
+  const grownPets = totals.pets.filter((pet) => pet.form !== storedForms.get(pet.id));
+  for (const pet of grownPets) {
+    await tx
+      .update(pets)
+      .set({ form: pet.form })
+      .where(and(eq(pets.userId, facts.user.id), eq(pets.id, pet.id)));
+  }
+  return totals;
 }
 
 export function getAccount({ db }: Context, userId: string): Promise<AccountAtRevision> {
@@ -44,6 +60,10 @@ export async function readAccount(tx: Queries, userId: string): Promise<AccountA
   return { account: settleAccount(await loadAccountFacts(tx, user)), revision: user.revision };
 }
 
+export async function readFactsToSettle(tx: Queries, userId: string): Promise<FactsToSettle> {
+  return loadFactsToSettle(tx, await readUser(tx, userId));
+}
+
 export async function getRevision({ db }: Context, userId: string): Promise<string> {
   return (await readUser(db, userId)).revision;
 }
@@ -53,19 +73,8 @@ export async function deleteAccount({ db }: Context, userId: string): Promise<vo
   await db.delete(users).where(eq(users.id, userId));
 }
 
-async function readUser(tx: Queries, userId: string): Promise<typeof users.$inferSelect> {
+async function readUser(tx: Queries, userId: string): Promise<UserRow> {
   const [user] = await tx.select().from(users).where(eq(users.id, userId));
   if (!user) throw new Refusal('unauthorized');
   return user;
-}
-
-async function saveFormsReached(tx: Queries, facts: AccountFacts, account: Account): Promise<void> {
-  const storedForms = new Map(facts.pets.map((pet) => [pet.id, pet.form]));
-  const grownPets = account.pets.filter((pet) => pet.form !== storedForms.get(pet.id));
-  for (const pet of grownPets) {
-    await tx
-      .update(pets)
-      .set({ form: pet.form })
-      .where(and(eq(pets.userId, account.user.id), eq(pets.id, pet.id)));
-  }
 }

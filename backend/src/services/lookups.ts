@@ -1,5 +1,8 @@
-import type { OwnedItem, PetFacts, RunFacts } from '@kilopaw/rules';
+import type { PetFacts, RunFacts } from '@kilopaw/rules';
 
+import type { FactsToSettle } from '../db/account-facts';
+import type { Queries } from '../db/database';
+import { loadRun, type RunKey } from '../db/stored-runs';
 import { Refusal } from './refusal';
 
 export function requirePet<P extends PetFacts>(account: { pets: P[] }, petId: string): P {
@@ -8,20 +11,12 @@ export function requirePet<P extends PetFacts>(account: { pets: P[] }, petId: st
   return pet;
 }
 
-export function requireRun<R extends RunFacts>(
-  account: { runs: R[]; deletedRunIds: string[] },
-  runId: string,
-): R {
-  const run = account.runs.find(({ id }) => id === runId);
-  if (run) return run;
-  throw new Refusal(account.deletedRunIds.includes(runId) ? 'run-deleted' : 'run-not-found');
-}
-
-export function requireOwnedItem(
-  account: { ownedItems: OwnedItem[] },
-  isWanted: (item: OwnedItem) => boolean,
-): OwnedItem {
-  const item = account.ownedItems.find(isWanted);
-  if (!item) throw new Refusal('item-not-found');
-  return item;
+export async function requireRun(
+  tx: Queries,
+  facts: FactsToSettle,
+  key: RunKey,
+): Promise<RunFacts> {
+  const stored = await loadRun(tx, key);
+  if (stored) return stored.facts;
+  throw new Refusal(facts.deletedRunIds.includes(key.runId) ? 'run-deleted' : 'run-not-found');
 }

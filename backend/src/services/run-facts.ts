@@ -1,16 +1,28 @@
-import type { Account, AccountFacts, Run, RunFacts } from '@kilopaw/rules';
+import { toTimedRun, type Account, type Run, type RunFacts, type Totals } from '@kilopaw/rules';
 
-import { requireRun } from './lookups';
+import type { FactsToSettle } from '../db/account-facts';
+import type { Queries } from '../db/database';
+import { settleChange } from './accounts';
 
 export type RunWithTotals = Pick<Account, 'user' | 'pets' | 'badges'> & { run: Run };
 
-export function runWithTotals(account: Account, runId: string): RunWithTotals {
-  const { user, pets, badges } = account;
-  return { run: requireRun(account, runId), user, pets, badges };
+/** A stored run keeps its place in the order, and a new one goes last. */
+export async function settleWithRun(
+  tx: Queries,
+  facts: FactsToSettle,
+  run: RunFacts,
+): Promise<RunWithTotals> {
+  const timed = toTimedRun(run);
+  const index = facts.runs.findIndex((stored) => stored.run.id === run.id);
+  const runs = index === -1 ? [...facts.runs, timed] : facts.runs.with(index, timed);
+  const totals = await settleChange(tx, { ...facts, runs });
+
+  const { user, pets, badges } = totals;
+  return { run: withOutcome(run, totals), user, pets, badges };
 }
 
-/** A stored run keeps its place in the order, and a new one goes last. */
-export function withRun(facts: AccountFacts, run: RunFacts): AccountFacts {
-  const index = facts.runs.findIndex(({ id }) => id === run.id);
-  return { ...facts, runs: index === -1 ? [...facts.runs, run] : facts.runs.with(index, run) };
+export function withOutcome(run: RunFacts, { judgedRuns }: Totals): Run {
+  const outcome = judgedRuns.find((judged) => judged.run.id === run.id)?.outcome;
+  if (!outcome) throw new Error('A run was left out of settling.');
+  return { ...run, ...outcome };
 }

@@ -7,51 +7,56 @@ import {
 } from '@kilopaw/rules';
 
 import type { Queries } from '../db/database';
-import { insertRecording, loadTrimmedTo, saveRun, type RunKey } from '../db/stored-runs';
+import {
+  insertRecording,
+  loadImportedRun,
+  loadRun,
+  saveRun,
+  type RunKey,
+  type StoredRun,
+} from '../db/stored-runs';
 import { changeAccount } from './accounts';
 import type { Context } from './context';
 import { requirePet } from './lookups';
 import { Refusal } from './refusal';
-import { runWithTotals, withRun, type RunWithTotals } from './run-facts';
+import { settleWithRun, type RunWithTotals } from './run-facts';
 
 /** After a conflict nothing has changed, and `stored` holds the run that was in the way. */
 export type Upload = { stored: RunWithTotals; isConflict: boolean };
 
-export async function uploadRecording(
+export function uploadRecording(
   context: Context,
   key: RunKey,
   recording: Recording,
 ): Promise<Upload> {
-  const isInTheWay = (run: RunFacts): boolean => conflicts(run, key.runId, recording);
-
-  const account = await changeAccount(context, key.userId, async (tx, facts) => {
+  return changeAccount(context, key.userId, async (tx, facts) => {
     if (facts.deletedRunIds.includes(key.runId)) throw new Refusal('run-deleted');
 
-    const storedRun = facts.runs.find((run) => run.id === key.runId);
-    const isRepeat = storedRun?.recordedBy.includes(recording.source);
-    if (isRepeat || facts.runs.some(isInTheWay)) return facts;
+    const isKnownRun = facts.runs.some(({ run }) => run.id === key.runId);
+    const stored = isKnownRun ? await loadRun(tx, key) : undefined;
+
+    const inTheWay = await findConflict(tx, key, stored?.facts, recording);
+    if (inTheWay) return { stored: await settleWithRun(tx, facts, inTheWay), isConflict: true };
+
+    if (stored?.facts.recordedBy.includes(recording.source)) {
+      return { stored: await settleWithRun(tx, facts, stored.facts), isConflict: false };
+    }
 
     if (recording.petId) requirePet(facts, recording.petId);
-    return withRun(facts, await addRecording(tx, key, storedRun, recording));
+    const run = await addRecording(tx, key, stored, recording);
+    return { stored: await settleWithRun(tx, facts, run), isConflict: false };
   });
-
-  const conflictingRun = account.runs.find(isInTheWay);
-  return {
-    stored: runWithTotals(account, conflictingRun?.id ?? key.runId),
-    isConflict: conflictingRun !== undefined,
-  };
 }
 
 async function addRecording(
   tx: Queries,
   key: RunKey,
-  storedRun: RunFacts | undefined,
+  stored: StoredRun | undefined,
   uploaded: Recording,
 ): Promise<RunFacts> {
-  const trimmedTo = storedRun && (await loadTrimmedTo(tx, key));
-  const recording = trimmedTo ? trimRecording(uploaded, trimmedTo) : uploaded;
+  const recording = stored?.trimmedTo ? trimRecording(uploaded, stored.trimmedTo) : uploaded;
   const recordingFacts = factsOfRecording(recording);
-  const facts = mergeRecording(storedRun, key.runId, recordingFacts);
+  const facts = mergeRecording(stored?.facts, key.runId, recordingFacts);
 
   await saveRun(tx, key, { facts });
   await insertRecording(tx, key, { ...recording, meters: recordingFacts.meters });
@@ -59,11 +64,16 @@ async function addRecording(
 }
 
 /** A workout is imported under one run id, and shares that id with no recording of our own. */
-function conflicts(run: RunFacts, runId: string, recording: Recording): boolean {
-  const isImport = recording.source === 'import';
-  const wasImported = run.source === 'import';
-  if (run.id === runId) return isImport !== wasImported;
-
-  const isSameWorkout = run.externalId !== undefined && run.externalId === recording.externalId;
-  return isImport && wasImported && isSameWorkout;
+async function findConflict(
+  tx: Queries,
+  key: RunKey,
+  runWithSameId: RunFacts | undefined,
+  { source, externalId }: Recording,
+): Promise<RunFacts | undefined> {
+  const isImport = source === 'import';
+  if (runWithSameId) {
+    const wasImported = runWithSameId.source === 'import';
+    return isImport === wasImported ? undefined : runWithSameId;
+  }
+  return isImport && externalId ? loadImportedRun(tx, key.userId, externalId) : undefined;
 }

@@ -2,7 +2,7 @@ export type Answer = { status: number; headers: Headers; text: string; body: unk
 
 type Sent = {
   token?: string;
-  /** A string is sent as it is, and anything else as JSON. */
+  /** A string or buffer is sent as it is, and anything else as JSON. */
   body?: unknown;
   headers?: Record<string, string>;
 };
@@ -22,7 +22,7 @@ export async function send(
       ...(token && { authorization: `Bearer ${token}` }),
       ...headers,
     },
-    body: typeof body === 'string' ? body : JSON.stringify(body),
+    body: typeof body === 'string' || body instanceof Buffer ? body : JSON.stringify(body),
   });
   const text = await response.text();
   const isJson = response.headers.get('content-type')?.startsWith('application/json');

@@ -3,6 +3,7 @@ export { endedBeforeAdoption } from './account/judge-runs';
 export * from './account/merge-recording';
 export * from './account/settle-account';
 export * from './account/start-order';
+export * from './account/timed-run';
 export * from './badges';
 export * from './belts';
 export * from './coats';

@@ -79,22 +79,6 @@ export type RunFacts = RecordingFacts & {
   hidden: boolean;
 };
 
-/** The part of a run that settling an account reads. */
-export type RunToSettle = Pick<
-  RunFacts,
-  | 'id'
-  | 'petId'
-  | 'source'
-  | 'recordedBy'
-  | 'mode'
-  | 'startedAt'
-  | 'endedAt'
-  | 'utcOffsetMinutes'
-  | 'activeSeconds'
-  | 'meters'
-  | 'hidden'
->;
-
 export type RunOutcome = {
   /** Missing only while the account has no pet. */
   petId?: string;
@@ -126,6 +110,8 @@ export type SettingsEdit = {
   healthImport?: boolean;
   strideMeters?: number;
   activePetId?: string;
+  /** When `activePetId` was chosen, for a choice made offline. */
+  activePetSince?: string;
 };
 
 export type User = UserFacts & {
@@ -161,7 +147,7 @@ export type OwnedItem = {
 };
 
 /** Everything that is stored about an account. `settleAccount` derives the rest. */
-export type AccountFacts<R extends RunToSettle = RunFacts> = {
+export type AccountFacts<R = RunFacts> = {
   user: UserFacts;
   /** In adoption order. */
   pets: PetFacts[];
@@ -174,10 +160,10 @@ export type AccountFacts<R extends RunToSettle = RunFacts> = {
 };
 
 /** A settled account: the reply of `GET /me`. It still holds its facts, so it can settle again. */
-export type Account<R extends RunToSettle = RunFacts> = {
+export type Account = {
   user: User;
   pets: Pet[];
-  runs: (R & RunOutcome)[];
+  runs: Run[];
   badges: Badge[];
   ownedItems: OwnedItem[];
   petActivations: PetActivation[];

@@ -16,6 +16,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 
+import type { RunDigest } from '../run-digest';
 import { pets, users } from './accounts';
 import { bytea, datetime } from './columns';
 
@@ -30,11 +31,10 @@ export const runs = pgTable(
       .references(() => users.id, { onDelete: 'cascade' }),
     id: uuid().notNull(),
     position: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
-    /**
-     * The run's recordings merged, with the runner's edits. Every change to an account reads all its
-     * runs, and a document is ready to settle as soon as it is parsed.
-     */
+    /** The run's recordings merged, with the runner's edits. */
     facts: json().$type<RunFacts>().notNull(),
+    /** A part of `facts`, written with it by `saveRun`. */
+    digest: json().$type<RunDigest>().notNull(),
     /** Kept so that a recording which arrives after a trim is cut at the same moment. */
     trimmedTo: datetime(),
   },

@@ -63,8 +63,9 @@ const CASES = [
 describe.each(CASES)('%s', (code, enough, notEnough) => {
   it('is earned by the run that meets it', () => {
     const { id, startedAt } = enough.at(-1);
+    const earnedAt = new Date(startedAt).toISOString();
 
-    expect(badgesOf(enough)).toContainEqual({ code, runId: id, earnedAt: startedAt });
+    expect(badgesOf(enough)).toContainEqual({ code, runId: id, earnedAt });
   });
 
   it('stays locked just short of that', () => {

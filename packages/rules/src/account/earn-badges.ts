@@ -17,7 +17,8 @@ export function earnBadges(countedRuns: JudgedRun[], firstPetId: string | undefi
     for (const badge of locked) {
       if (!badge.isMet(milestones)) continue;
       locked.delete(badge);
-      badges.push({ code: badge.code, runId: judged.run.id, earnedAt: judged.run.startedAt });
+      const earnedAt = new Date(judged.startMs).toISOString();
+      badges.push({ code: badge.code, runId: judged.run.id, earnedAt });
     }
   }
   return badges;

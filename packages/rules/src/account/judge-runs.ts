@@ -1,8 +1,8 @@
 import { isLongEnoughToCount, isTooFastToCount } from '../counting';
 import { gemsForDistance } from '../gems';
-import type { AccountFacts, PetFacts, RunOutcome, RunToSettle, UncountedReason } from '../types';
+import type { AccountFacts, PetFacts, RunOutcome, UncountedReason } from '../types';
 import { findDuplicates } from './duplicates';
-import { toTimedRun, type TimedRun } from './timed-run';
+import type { RunToSettle, TimedRun } from './timed-run';
 
 export type JudgedRun<R extends RunToSettle = RunToSettle> = {
   run: R;
@@ -11,9 +11,9 @@ export type JudgedRun<R extends RunToSettle = RunToSettle> = {
 };
 
 /** Gives each run its outcome: its pet, whether it counts or why not, and its gems. */
-export function judgeRuns<R extends RunToSettle>(facts: AccountFacts<R>): JudgedRun<R>[] {
-  const runs = facts.runs.map(toTimedRun);
-  const adoptionMs = firstAdoptionMs(facts.pets[0]);
+export function judgeRuns<R extends RunToSettle>(facts: AccountFacts<TimedRun<R>>): JudgedRun<R>[] {
+  const { runs, pets } = facts;
+  const adoptionMs = firstAdoptionMs(pets[0]);
   const petIdOf = createPetFinder(facts);
   // Hidden imports compete too, so hiding one never lets its duplicate count.
   const keptIdByLoserId = findDuplicates(runs.filter((timed) => !faultOf(timed, adoptionMs)));
@@ -62,9 +62,7 @@ function reasonToSetAside(
 }
 
 /** Returns a function that gives a run's pet: the one it names, or the one active at its start. */
-function createPetFinder(
-  facts: AccountFacts<RunToSettle>,
-): (timed: TimedRun) => string | undefined {
+function createPetFinder(facts: AccountFacts<TimedRun>): (timed: TimedRun) => string | undefined {
   const activations = facts.petActivations.map(({ petId, activatedAt }) => ({
     petId,
     activatedMs: Date.parse(activatedAt),

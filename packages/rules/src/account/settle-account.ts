@@ -2,9 +2,10 @@ import { beltIndexFor } from '../belts';
 import { COATS } from '../coats';
 import { formAfter } from '../growth';
 import { sumOf } from '../sum-of';
-import type { Account, AccountFacts, Pet, PetFacts, RunToSettle } from '../types';
+import type { Account, AccountFacts, Pet, PetFacts } from '../types';
 import { earnBadges } from './earn-badges';
 import { judgeRuns, type JudgedRun } from './judge-runs';
+import { toTimedRun, type RunToSettle, type TimedRun } from './timed-run';
 
 export type Totals<R extends RunToSettle = RunToSettle> = Pick<
   Account,
@@ -17,8 +18,9 @@ export type Totals<R extends RunToSettle = RunToSettle> = Pick<
  * Derives everything that follows from an account's facts. The server calls it on what it has
  * stored and the phone on that plus its queue, so the numbers do not jump when a run syncs.
  */
-export function settleAccount<R extends RunToSettle>(facts: AccountFacts<R>): Account<R> {
-  const { user, pets, badges, judgedRuns } = settleTotals(facts);
+export function settleAccount(facts: AccountFacts): Account {
+  const timedRuns = facts.runs.map(toTimedRun);
+  const { user, pets, badges, judgedRuns } = settleTotals({ ...facts, runs: timedRuns });
   return {
     user,
     pets,
@@ -31,8 +33,8 @@ export function settleAccount<R extends RunToSettle>(facts: AccountFacts<R>): Ac
   };
 }
 
-/** All of settling but the copy of each run, for a caller that does not list them. */
-export function settleTotals<R extends RunToSettle>(facts: AccountFacts<R>): Totals<R> {
+/** The work of `settleAccount`, for a caller that holds only a part of each run and lists none. */
+export function settleTotals<R extends RunToSettle>(facts: AccountFacts<TimedRun<R>>): Totals<R> {
   const judgedRuns = judgeRuns(facts);
   const countedRuns = judgedRuns.filter(({ outcome }) => outcome.counted);
   const totalMeters = sumOf(countedRuns, ({ run }) => run.meters);

@@ -1,12 +1,26 @@
-import type { RunToSettle } from '../types';
+import type { RunFacts } from '../types';
 
-/** A run with its dates parsed, which is the costliest step of settling and so is done once. */
+/** What settling an account reads of a run, besides its times. */
+export type RunToSettle = Pick<
+  RunFacts,
+  | 'id'
+  | 'petId'
+  | 'source'
+  | 'recordedBy'
+  | 'mode'
+  | 'utcOffsetMinutes'
+  | 'activeSeconds'
+  | 'meters'
+  | 'hidden'
+>;
+
+/** A run with its dates parsed, which takes as long as the rest of settling and so is done once. */
 export type TimedRun<R extends RunToSettle = RunToSettle> = {
   run: R;
   startMs: number;
   endMs: number;
 };
 
-export function toTimedRun<R extends RunToSettle>(run: R): TimedRun<R> {
+export function toTimedRun(run: RunFacts): TimedRun<RunFacts> {
   return { run, startMs: Date.parse(run.startedAt), endMs: Date.parse(run.endedAt) };
 }
