@@ -1,6 +1,6 @@
 import { secondsBetween } from './geometry';
 import type { Reading } from './readings';
-import { reportedSpeed, reportsMoving } from './speeds';
+import { MIN_MOVING_SPEED, reportedSpeed, reportsMoving } from './speeds';
 import { isStandingStill } from './steps';
 
 export type Motion = 'moving' | 'still' | 'unknown';
@@ -36,6 +36,8 @@ export function createMotionSensor(): MotionSensor {
   function showsMovement(reading: Reading): boolean {
     if (reportsMoving(reading)) return true;
     if (isStandingStill(reading)) return false;
+    // It takes more to end a stop than to begin one, or shuffling about would do each in turn.
+    if (known === 'still' && reading.recentSpeed < MIN_MOVING_SPEED) return false;
 
     const hasWorkingSpeed = hasReportedMoving && reportedSpeed(reading) !== undefined;
     return !hasWorkingSpeed || reading.recentSpeed > SLOW_RUN_SPEED;

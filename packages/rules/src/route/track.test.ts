@@ -133,6 +133,12 @@ it('does not take one report of no speed for a stop', () => {
   expect(track.motion(at(101))).toBe('moving');
 });
 
+it('does not take shuffling about at a stop for setting off', () => {
+  const legs = [moving(300, 3), standing(30), moving(8, 0.4)];
+
+  expect(trackOf(fixesAlong(legs, { reportedSpeed: 'none' })).motion(at(150))).toBe('still');
+});
+
 it('does not know the motion when the signal is weak', () => {
   expect(trackOf(fixesAlong([standing(30)], { acc: 40 })).motion(at(30))).toBe('unknown');
 });
