@@ -17,6 +17,8 @@ export type RunKey = { userId: string; runId: string };
 
 export type StoredRun = { facts: RunFacts; trimmedTo?: string | null };
 
+export type PackedRecording = Omit<Recording, 'route'> & { route?: Buffer };
+
 export async function loadRun(tx: Queries, key: RunKey): Promise<StoredRun | undefined> {
   const { facts, trimmedTo } = runs;
   const [run] = await tx.select({ facts, trimmedTo }).from(runs).where(isRun(key));
@@ -56,12 +58,16 @@ export async function replaceRunWithTombstone(tx: Queries, key: RunKey): Promise
   await tx.insert(deletedRuns).values(key).onConflictDoNothing();
 }
 
+export function packRecording({ route, ...figures }: Recording): PackedRecording {
+  return { ...figures, route: route && packRoute(route) };
+}
+
 export async function insertRecording(
   tx: Queries,
   key: RunKey,
-  { route, ...figures }: Recording,
+  recording: PackedRecording,
 ): Promise<void> {
-  await tx.insert(recordings).values({ ...key, ...figures, route: route && packRoute(route) });
+  await tx.insert(recordings).values({ ...key, ...recording });
 }
 
 export async function replaceRecordings(
@@ -70,7 +76,7 @@ export async function replaceRecordings(
   replacements: Recording[],
 ): Promise<void> {
   await tx.delete(recordings).where(isRecordingOf(key));
-  for (const recording of replacements) await insertRecording(tx, key, recording);
+  for (const recording of replacements) await insertRecording(tx, key, packRecording(recording));
 }
 
 export async function loadRecordings(tx: Queries, key: RunKey): Promise<Recording[]> {

@@ -16,14 +16,22 @@ import { Refusal } from './refusal';
 
 export type AccountAtRevision = { account: Account; revision: string };
 
-/**
- * The one way to change an account. It locks the user, so changes take turns across instances.
- * `change` writes its rows, and passes the facts as they then stand to `settleChange`.
- */
+/** `change` writes its rows, and passes the facts as they then stand to `settleChange`. */
 export function changeAccount<Result>(
-  { db }: Context,
+  context: Context,
   userId: string,
   change: (tx: Queries, facts: FactsToSettle) => Promise<Result>,
+): Promise<Result> {
+  return withUserLocked(context, userId, async (tx, user) =>
+    change(tx, await loadFactsToSettle(tx, user)),
+  );
+}
+
+/** Every change to an account runs in here, so that changes take turns across instances. */
+export function withUserLocked<Result>(
+  { db }: Context,
+  userId: string,
+  work: (tx: Queries, user: UserRow) => Promise<Result>,
 ): Promise<Result> {
   return inTransaction(db, async (tx) => {
     const [user] = await tx
@@ -33,7 +41,7 @@ export function changeAccount<Result>(
       .returning();
     if (!user) throw new Refusal('unauthorized');
 
-    return change(tx, await loadFactsToSettle(tx, user));
+    return work(tx, user);
   });
 }
 

@@ -22,7 +22,7 @@ export async function settleWithRun(
 }
 
 export function withOutcome(run: RunFacts, { judgedRuns }: Totals): Run {
-  const outcome = judgedRuns.find((judged) => judged.run.id === run.id)?.outcome;
+  const outcome = judgedRuns.findLast((judged) => judged.run.id === run.id)?.outcome;
   if (!outcome) throw new Error('A run was left out of settling.');
   return { ...run, ...outcome };
 }

@@ -1,7 +1,7 @@
-import { createHash, createHmac, randomBytes } from 'node:crypto';
+import { createHash, createHmac, randomBytes, subtle } from 'node:crypto';
 
 import { addMinutes } from 'date-fns';
-import { errors, jwtVerify, SignJWT } from 'jose';
+import { errors, jwtVerify, SignJWT, type CryptoKey } from 'jose';
 
 import type { Context } from './context';
 
@@ -11,30 +11,31 @@ const AUDIENCE = 'kilopaw-api';
 
 export type Caller = { userId: string; sessionId: string };
 
-export function signAccessToken({ settings, now }: Context, caller: Caller): Promise<string> {
+export function importTokenKey(secret: string): Promise<CryptoKey> {
+  const algorithm = { name: 'HMAC', hash: 'SHA-256' };
+  return subtle.importKey('raw', Buffer.from(secret), algorithm, false, ['sign', 'verify']);
+}
+
+export function signAccessToken({ tokenKey, now }: Context, caller: Caller): Promise<string> {
   return new SignJWT({ sub: caller.userId, sid: caller.sessionId })
     .setProtectedHeader({ alg: ALGORITHM })
     .setAudience(AUDIENCE)
     .setExpirationTime(addMinutes(now(), ACCESS_TOKEN_MINUTES))
-    .sign(Buffer.from(settings.TOKEN_SECRET));
+    .sign(tokenKey);
 }
 
 /** Null for a token that is forged, expired or meant for someone else. */
 export async function verifyAccessToken(
-  { settings, now }: Context,
+  { tokenKey, now }: Context,
   token: string,
 ): Promise<Caller | null> {
   try {
-    const { payload } = await jwtVerify<{ sub: string; sid: string }>(
-      token,
-      Buffer.from(settings.TOKEN_SECRET),
-      {
-        algorithms: [ALGORITHM],
-        audience: AUDIENCE,
-        requiredClaims: ['sub', 'sid', 'exp'],
-        currentDate: now(),
-      },
-    );
+    const { payload } = await jwtVerify<{ sub: string; sid: string }>(token, tokenKey, {
+      algorithms: [ALGORITHM],
+      audience: AUDIENCE,
+      requiredClaims: ['sub', 'sid', 'exp'],
+      currentDate: now(),
+    });
     return { userId: payload.sub, sessionId: payload.sid };
   } catch (error) {
     if (error instanceof errors.JOSEError) return null;

@@ -1,21 +1,26 @@
+import { setImmediate } from 'node:timers/promises';
+
 import {
   factsOfRecording,
   mergeRecording,
   trimRecording,
   type Recording,
+  type RecordingFacts,
   type RunFacts,
 } from '@kilopaw/rules';
 
+import { loadFactsToSettle } from '../db/account-facts';
 import type { Queries } from '../db/database';
 import {
   insertRecording,
   loadImportedRun,
   loadRun,
+  packRecording,
   saveRun,
+  type PackedRecording,
   type RunKey,
-  type StoredRun,
 } from '../db/stored-runs';
-import { changeAccount } from './accounts';
+import { withUserLocked } from './accounts';
 import type { Context } from './context';
 import { requirePet } from './lookups';
 import { Refusal } from './refusal';
@@ -24,12 +29,19 @@ import { settleWithRun, type RunWithTotals } from './run-facts';
 /** After a conflict nothing has changed, and `stored` holds the run that was in the way. */
 export type Upload = { stored: RunWithTotals; isConflict: boolean };
 
+type Prepared = { facts: RecordingFacts; packed: PackedRecording };
+
 export function uploadRecording(
   context: Context,
   key: RunKey,
   recording: Recording,
 ): Promise<Upload> {
-  return changeAccount(context, key.userId, async (tx, facts) => {
+  return withUserLocked(context, key.userId, async (tx, user) => {
+    // The query is sent first, so the route is measured and packed while PostgreSQL works.
+    const [facts, prepared] = await Promise.all([
+      loadFactsToSettle(tx, user),
+      setImmediate().then(() => prepare(recording)),
+    ]);
     if (facts.deletedRunIds.includes(key.runId)) throw new Refusal('run-deleted');
 
     const isKnownRun = facts.runs.some(({ run }) => run.id === key.runId);
@@ -43,24 +55,18 @@ export function uploadRecording(
     }
 
     if (recording.petId) requirePet(facts, recording.petId);
-    const run = await addRecording(tx, key, stored, recording);
+    const trimmedTo = stored?.trimmedTo;
+    const toAdd = trimmedTo ? prepare(trimRecording(recording, trimmedTo)) : prepared;
+    const run = mergeRecording(stored?.facts, key.runId, toAdd.facts);
+    await saveRun(tx, key, { facts: run });
+    await insertRecording(tx, key, toAdd.packed);
     return { stored: await settleWithRun(tx, facts, run), isConflict: false };
   });
 }
 
-async function addRecording(
-  tx: Queries,
-  key: RunKey,
-  stored: StoredRun | undefined,
-  uploaded: Recording,
-): Promise<RunFacts> {
-  const recording = stored?.trimmedTo ? trimRecording(uploaded, stored.trimmedTo) : uploaded;
-  const recordingFacts = factsOfRecording(recording);
-  const facts = mergeRecording(stored?.facts, key.runId, recordingFacts);
-
-  await saveRun(tx, key, { facts });
-  await insertRecording(tx, key, { ...recording, meters: recordingFacts.meters });
-  return facts;
+function prepare(recording: Recording): Prepared {
+  const facts = factsOfRecording(recording);
+  return { facts, packed: packRecording({ ...recording, meters: facts.meters }) };
 }
 
 /** A workout is imported under one run id, and shares that id with no recording of our own. */

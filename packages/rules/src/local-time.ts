@@ -1,6 +1,7 @@
 import { format } from 'date-fns/format';
 
 const MINUTE_MS = 60_000;
+const HOUR_MS = 3_600_000;
 const DAY_MS = 86_400_000;
 
 export type RunStart = { startedAt: string; utcOffsetMinutes: number };
@@ -24,15 +25,18 @@ export function localStart(run: RunStart): LocalStart {
 }
 
 export function localTime(epochMs: number, utcOffsetMinutes: number): LocalStart {
-  const shifted = new Date(epochMs + utcOffsetMinutes * MINUTE_MS);
+  const shiftedMs = epochMs + utcOffsetMinutes * MINUTE_MS;
+  const shifted = new Date(shiftedMs);
+  const dayNumber = Math.floor(shiftedMs / DAY_MS);
+  const timeOfDayMs = shiftedMs - dayNumber * DAY_MS;
   return {
-    dayNumber: Math.floor(shifted.getTime() / DAY_MS),
+    dayNumber,
     year: shifted.getUTCFullYear(),
     month: shifted.getUTCMonth(),
     dayOfMonth: shifted.getUTCDate(),
     weekday: shifted.getUTCDay(),
-    hour: shifted.getUTCHours(),
-    minute: shifted.getUTCMinutes(),
+    hour: Math.floor(timeOfDayMs / HOUR_MS),
+    minute: Math.floor(timeOfDayMs / MINUTE_MS) % 60,
   };
 }
 

@@ -1,4 +1,4 @@
-import type { TimedRun } from './timed-run';
+import type { RunToSettle, TimedRun } from './timed-run';
 
 /** A recording with under this share of a duplicate's distance all but failed. */
 const FAILED_RECORDING_SHARE = 0.1;
@@ -11,16 +11,16 @@ type Contender = TimedRun & {
 
 /**
  * Decides between recordings of the same outing. Takes runs in the order that they were stored,
- * and returns the id of each losing run with the id of the run kept in its place.
+ * and returns each losing run with the id of the run kept in its place.
  */
-export function findDuplicates(runs: TimedRun[]): Map<string, string> {
+export function findDuplicates(runs: TimedRun[]): Map<RunToSettle, string> {
   const byStart = lineUp(runs);
   const contested = byStart.filter((contender, index) => {
     const nextStartMs = byStart[index + 1]?.startMs ?? Infinity;
     return contender.firstUnderWay < index || nextStartMs < contender.endMs;
   });
   const undecided = new Set(contested.sort(byPrecedence));
-  const keptIdByLoserId = new Map<string, string>();
+  const keptIdByLoser = new Map<RunToSettle, string>();
   const failed = findAllButFailed(contested, byStart);
 
   function yieldsTo(contender: Contender, rival: Contender): boolean {
@@ -37,11 +37,11 @@ export function findDuplicates(runs: TimedRun[]): Map<string, string> {
       undecided.delete(contender);
       for (const rival of rivals) {
         undecided.delete(rival);
-        keptIdByLoserId.set(rival.run.id, contender.run.id);
+        keptIdByLoser.set(rival.run, contender.run.id);
       }
     }
   }
-  return keptIdByLoserId;
+  return keptIdByLoser;
 }
 
 function lineUp(runs: TimedRun[]): Contender[] {

@@ -16,11 +16,11 @@ export function judgeRuns<R extends RunToSettle>(facts: AccountFacts<TimedRun<R>
   const adoptionMs = firstAdoptionMs(pets[0]);
   const petIdOf = createPetFinder(facts);
   // Hidden imports compete too, so hiding one never lets its duplicate count.
-  const keptIdByLoserId = findDuplicates(runs.filter((timed) => !faultOf(timed, adoptionMs)));
+  const keptIdByLoser = findDuplicates(runs.filter((timed) => !faultOf(timed, adoptionMs)));
 
   return runs.map((timed) => {
     const { run, startMs } = timed;
-    const duplicateOf = keptIdByLoserId.get(run.id);
+    const duplicateOf = keptIdByLoser.get(run);
     const uncountedReason = faultOf(timed, adoptionMs) ?? reasonToSetAside(run, duplicateOf);
     const counted = uncountedReason === undefined;
     const outcome: RunOutcome = {
