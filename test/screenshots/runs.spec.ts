@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { aRecording, moving, recordingAlong } from '@kilopaw/rules/testing';
+import { milliseconds } from 'date-fns/milliseconds';
 
 import { holdStop, startRun } from '../support/browser-run';
 import { capture, expect, holdRequests, test } from '../support/capture';
@@ -65,8 +66,9 @@ test('long names, an uncounted run and no connection', async ({ page, runner }) 
   await capture(page, 'run-rename');
 });
 
-test('a run that waits, and is then refused', async ({ page, runner }) => {
+test('a run that waits, and is then refused for its date', async ({ page, runner }) => {
   await runner.openHome();
+  await page.evaluate((ms) => window.standIns.clock.advance(ms), milliseconds({ years: 2 }));
   await runner.setOffline(true);
   await startRun(page, runner);
   await runner.advance(15 * 60);
@@ -75,7 +77,6 @@ test('a run that waits, and is then refused', async ({ page, runner }) => {
   await runner.openTab('Runs');
   await capture(page, 'runs-offline');
 
-  await page.route('**/runs/*', (route) => route.continue({ postData: '{}' }));
   await runner.setOffline(false);
   await capture(page, 'runs-failed', runner.text(/but not synced/));
 });

@@ -13,7 +13,7 @@ import { Medal } from '@/features/badges/components/medal';
 import { GAIN_PICTURE_POINTS, PetGain } from './pet-gain';
 
 export function RunEarnings({ run }: { run: Run }): ReactElement | null {
-  const { user, pets, badges, ownedItems } = useAccount();
+  const { user, pets, badges } = useAccount();
   const pet = pets.find(({ id }) => id === run.petId);
   if (!run.counted || !pet) return null;
 

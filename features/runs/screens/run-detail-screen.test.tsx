@@ -197,6 +197,7 @@ describe('deleting', () => {
 
   it('says when the phone could not store it', async () => {
     const phone = await openDetail(aRecording());
+    jest.spyOn(console, 'warn').mockImplementation(() => {});
     phone.standIns.storage.setFull(true);
 
     await press('Delete run');
