@@ -1,6 +1,6 @@
 import { formatMilestone } from './format';
 import { FORM_METERS } from './growth';
-import type { Units } from './types';
+import type { Units } from './units';
 
 /** What is known at one counted run, with every earlier counted run taken into account. */
 export type Milestones = {

@@ -1,5 +1,6 @@
 import { formatDistanceLeft } from './format';
-import type { UncountedReason, Units } from './types';
+import type { UncountedReason } from './types';
+import type { Units } from './units';
 
 export const MIN_COUNTED_METERS = 200;
 export const MIN_COUNTED_SECONDS = 60;

@@ -1,6 +1,4 @@
-import type { Units } from './types';
-
-export const METERS_PER_UNIT: Record<Units, number> = { km: 1000, mi: 1609.344 };
+import { METERS_PER_UNIT, type Units } from './units';
 
 const NO_PACE = '–:––';
 

@@ -22,3 +22,4 @@ export * from './run-labels';
 export * from './stride';
 export * from './sum-of';
 export * from './types';
+export * from './units';

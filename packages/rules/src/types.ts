@@ -2,10 +2,10 @@ import type { BadgeCode } from './badges';
 import type { Coat, Tier } from './coats';
 import type { Form } from './growth';
 import type { ItemCode } from './items';
+import type { Units } from './units';
 
 // Datetimes are ISO 8601 strings, as in the API. A point's `t` is epoch milliseconds.
 
-export const UNITS = ['km', 'mi'] as const;
 export const RUN_SOURCES = ['phone', 'watch', 'import'] as const;
 export const RUN_MODES = ['outdoor', 'indoor'] as const;
 export const BEST_DISTANCES = ['1k', '5k', '10k', 'half', 'marathon'] as const;
@@ -17,7 +17,6 @@ export const UNCOUNTED_REASONS = [
   'hidden',
 ] as const;
 
-export type Units = (typeof UNITS)[number];
 export type RunSource = (typeof RUN_SOURCES)[number];
 export type RunMode = (typeof RUN_MODES)[number];
 export type BestDistance = (typeof BEST_DISTANCES)[number];

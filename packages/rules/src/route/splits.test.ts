@@ -3,7 +3,8 @@ import fc from 'fast-check';
 import { sumOf } from '../sum-of';
 import { aRecording } from '../testing/builders';
 import { moving, recordingAlong, standing } from '../testing/routes';
-import { UNITS, type Recording, type Units } from '../types';
+import type { Recording } from '../types';
+import { UNITS, type Units } from '../units';
 import { fastestSplit, splitsOf } from './splits';
 
 function splits(recording: Recording, units: Units = 'km') {

@@ -1,5 +1,5 @@
-import { METERS_PER_UNIT } from '../format';
-import type { RoutePoint, Units } from '../types';
+import type { RoutePoint } from '../types';
+import { METERS_PER_UNIT, type Units } from '../units';
 import { routeTimeline, walkTimeline, type RunTotals } from './timeline';
 
 export type Split = {

@@ -1,0 +1,5 @@
+export const UNITS = ['km', 'mi'] as const;
+
+export type Units = (typeof UNITS)[number];
+
+export const METERS_PER_UNIT: Record<Units, number> = { km: 1000, mi: 1609.344 };
