@@ -2,7 +2,8 @@ import { defineConfig } from '@hey-api/openapi-ts';
 
 export default defineConfig({
   input: './openapi.json',
-  output: { path: 'src/generated', entryFile: false },
+  // Cleaning deletes the folder, which a running Metro never finds again.
+  output: { path: 'src/generated', entryFile: false, clean: false },
   parser: {
     filters: { orphans: false, operations: { exclude: ['GET /auth/authorize', 'GET /health'] } },
   },
