@@ -1,6 +1,6 @@
 import { expect, test } from '../support/browser';
 import { holdStop } from '../support/browser-run';
-import { pressOnWatch } from '../support/watch-browser';
+import { pressOnWatch } from '../support/browser-watch';
 
 test('a run starts on the watch, loses it, and merges into one', async ({ page, runner }) => {
   await runner.openHome();

@@ -1,6 +1,6 @@
 import { holdStop } from '../support/browser-run';
+import { pressOnWatch } from '../support/browser-watch';
 import { capture, test } from '../support/capture';
-import { pressOnWatch } from '../support/watch-browser';
 
 test('a run that the phone only follows', async ({ page, runner }) => {
   await runner.openHome();

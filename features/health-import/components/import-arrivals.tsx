@@ -18,8 +18,8 @@ import { useAnnouncement } from '@/hooks/use-announcement';
 
 import { useArrivalNews } from '../hooks/use-arrival-news';
 import { useHealthImport } from '../hooks/use-health-import';
-import { arrivalHeadline, milestonesIn } from '../store/arrival-words';
-import type { ArrivalNews } from '../store/arrivals';
+import { arrivalHeadline, milestonesIn } from '../utils/arrival-words';
+import type { ArrivalNews } from '../utils/arrivals';
 
 export function ImportArrivals(): ReactElement | null {
   const news = useArrivalNews();

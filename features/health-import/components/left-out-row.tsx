@@ -14,7 +14,7 @@ import { Text } from '@/components/ui/text';
 import { useUnits } from '@/features/account/hooks/use-account';
 
 import { LOOK_BACK_DAYS } from '../store/import-log';
-import type { LeftOutWorkout } from '../store/left-out';
+import type { LeftOutWorkout } from '../utils/left-out';
 
 const MOST_LISTED = 50;
 

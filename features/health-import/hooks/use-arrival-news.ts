@@ -1,6 +1,6 @@
 import { useAccount } from '@/features/account/hooks/use-account';
 
-import { newsOf, type ArrivalNews } from '../store/arrivals';
+import { newsOf, type ArrivalNews } from '../utils/arrivals';
 import { useImportState } from './use-health-import';
 
 export function useArrivalNews(): ArrivalNews | null {

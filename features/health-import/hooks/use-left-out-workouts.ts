@@ -2,7 +2,7 @@ import { useAccount } from '@/features/account/hooks/use-account';
 import { useDevice } from '@/hooks/use-services';
 
 import { LOOK_BACK_MS } from '../store/import-log';
-import { listLeftOut, type LeftOutWorkout } from '../store/left-out';
+import { listLeftOut, type LeftOutWorkout } from '../utils/left-out';
 import { useImportState } from './use-health-import';
 
 export function useLeftOutWorkouts(): LeftOutWorkout[] {

@@ -8,6 +8,13 @@ import type { AccountView } from '@/features/account/store/account-view';
 import type { Sync } from '@/features/sync/store/sync';
 
 import {
+  isFromAnotherApp,
+  notYetImported,
+  petIdAtStart,
+  siftWorkouts,
+  toRecording,
+} from '../utils/workouts';
+import {
   lookBackTo,
   readImportLog,
   withArrivals,
@@ -16,13 +23,6 @@ import {
 } from './import-log';
 import { initialImportState, type ImportState } from './import-state';
 import { askForAccess, readStore, type StoreProblem } from './read-store';
-import {
-  isFromAnotherApp,
-  notYetImported,
-  petIdAtStart,
-  siftWorkouts,
-  toRecording,
-} from './workouts';
 
 /** None of these rejects. What went wrong is the store's `problem`. */
 export type HealthImport = {

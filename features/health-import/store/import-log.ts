@@ -3,7 +3,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
 
 import type { Storage } from '@/device/storage/types';
-import { userKey } from '@/features/auth/store/user-key';
+import { userKey } from '@/features/auth/utils/user-key';
 
 // The stores filter by when a workout happened, and a watch can hand one over weeks after that.
 export const LOOK_BACK_DAYS = 30;

@@ -1,6 +1,6 @@
+import type { SkippedWorkout } from '../utils/workouts';
 import type { ImportLog } from './import-log';
 import type { StoreProblem } from './read-store';
-import type { SkippedWorkout } from './workouts';
 
 /** `nothing-visible` is all that a refusal shows of itself on iOS. */
 export type ImportProblem = StoreProblem | 'refused' | 'nothing-visible' | 'not-saved';

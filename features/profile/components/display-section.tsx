@@ -11,9 +11,9 @@ import { Text } from '@/components/ui/text';
 import { Space } from '@/constants/theme';
 import { useUnits } from '@/features/account/hooks/use-account';
 import { NotSavedNotice } from '@/features/sync/components/not-saved-notice';
+import { useUpdateSettings } from '@/features/sync/hooks/use-update-settings';
 
 import { useAppearance, useAppearanceMode } from '../hooks/use-appearance';
-import { useUpdateSettings } from '../hooks/use-update-settings';
 import type { AppearanceMode } from '../store/appearance';
 
 const LABEL_WIDTH = 72;

@@ -26,7 +26,7 @@ import { useAccount } from '@/features/account/hooks/use-account';
 import { CoatTag } from '@/features/pet/components/coat-tag';
 import { PetPortrait } from '@/features/pet/components/pet-portrait';
 
-import { storyOf } from '../store/pet-story';
+import { storyOf } from '../utils/pet-story';
 
 const PORTRAIT_SIZE = 104;
 

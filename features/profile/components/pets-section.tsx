@@ -12,8 +12,8 @@ import { Space } from '@/constants/theme';
 import { useAccount } from '@/features/account/hooks/use-account';
 import { PetPicker } from '@/features/pet/components/pet-picker';
 import { NotSavedNotice } from '@/features/sync/components/not-saved-notice';
+import { useUpdateSettings } from '@/features/sync/hooks/use-update-settings';
 
-import { useUpdateSettings } from '../hooks/use-update-settings';
 import { PetStoryRow } from './pet-story-row';
 
 export function PetsSection(): ReactElement {

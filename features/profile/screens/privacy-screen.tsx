@@ -12,7 +12,7 @@ import { ScreenHeader } from '@/components/ui/screen-header';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 
-import { FROM_HEALTH, ON_THE_PHONE, ON_THE_SERVER, YOUR_SAY } from '../store/privacy-facts';
+import { FROM_HEALTH, ON_THE_PHONE, ON_THE_SERVER, YOUR_SAY } from '../utils/privacy-facts';
 
 const SECTIONS = [
   { icon: Server, title: 'On Kilopaw’s server', facts: ON_THE_SERVER },

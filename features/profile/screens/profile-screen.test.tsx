@@ -9,7 +9,7 @@ import {
 } from '@kilopaw/rules/testing';
 import { screen } from '@testing-library/react-native';
 
-import { userKey } from '@/features/auth/store/user-key';
+import { userKey } from '@/features/auth/utils/user-key';
 import { RUNNER, type Phone } from '@/test/support/phone';
 import { meanwhile, openTab, press, renderApp } from '@/test/support/render-app';
 

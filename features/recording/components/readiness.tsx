@@ -11,7 +11,7 @@ import { useAccount } from '@/features/account/hooks/use-account';
 import { useAnnouncement } from '@/hooks/use-announcement';
 
 import { useGpsReady } from '../hooks/use-gps-ready';
-import { strideFigure } from '../store/stride-input';
+import { strideFigure } from '../utils/stride-input';
 
 const GPS_READY = 'GPS ready';
 

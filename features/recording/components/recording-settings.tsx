@@ -12,7 +12,7 @@ import { useAccount } from '@/features/account/hooks/use-account';
 import { NotSavedNotice } from '@/features/sync/components/not-saved-notice';
 
 import { useRecorder } from '../hooks/use-recorder';
-import { readStride, strideFigure } from '../store/stride-input';
+import { readStride, strideFigure } from '../utils/stride-input';
 import { StrideForm } from './stride-form';
 
 export function RecordingSettings(): ReactElement {

@@ -7,7 +7,7 @@ import { Row } from '@/components/ui/row';
 import { Section } from '@/components/ui/section';
 import { useAccount } from '@/features/account/hooks/use-account';
 
-import { readTreadmillDistance, strideFigure } from '../store/stride-input';
+import { readTreadmillDistance, strideFigure } from '../utils/stride-input';
 import { StrideForm } from './stride-form';
 
 export function StrideCalibration({ steps }: { steps: number }): ReactElement {

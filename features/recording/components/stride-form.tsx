@@ -6,7 +6,7 @@ import { TextField } from '@/components/ui/text-field';
 import { NotSavedNotice } from '@/features/sync/components/not-saved-notice';
 import { useSync } from '@/features/sync/hooks/use-sync';
 
-import type { StrideInput } from '../store/stride-input';
+import type { StrideInput } from '../utils/stride-input';
 
 type StrideFormProps = {
   label: string;

@@ -1,8 +1,8 @@
 import { Mutex } from 'async-mutex';
 
 import type { Storage } from '@/device/storage/types';
-import { userKey } from '@/features/auth/store/user-key';
-import { parseStored } from '@/features/sync/store/parse-stored';
+import { userKey } from '@/features/auth/utils/user-key';
+import { parseStored } from '@/features/sync/utils/parse-stored';
 
 import type { RunEntry, RunHeader, RunLog } from './run-log';
 

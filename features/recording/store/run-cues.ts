@@ -3,7 +3,7 @@ import { formAfter, isLongEnoughToCount, METERS_PER_UNIT, type Form } from '@kil
 import type { Device } from '@/device/types';
 import type { AccountView } from '@/features/account/store/account-view';
 
-import { CONTROL_PHRASES, formPhrase, splitPhrase } from './cue-phrases';
+import { CONTROL_PHRASES, formPhrase, splitPhrase } from '../utils/cue-phrases';
 import type { LiveRun } from './recorder-types';
 import type { RecordingPreferences } from './recording-preferences';
 

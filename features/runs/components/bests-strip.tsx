@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/text';
 import { Radius, Space } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
-import { personalBests } from '../store/personal-bests';
+import { personalBests } from '../utils/personal-bests';
 
 /** On one line, so that the newest run still shows below it. */
 export function BestsStrip({ runs, units }: { runs: Run[]; units: Units }): ReactElement {

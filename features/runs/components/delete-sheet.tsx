@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { useAccount } from '@/features/account/hooks/use-account';
 
-import { consequencesOfDeleting } from '../store/consequences';
+import { consequencesOfDeleting } from '../utils/consequences';
 import { ConsequenceList } from './consequence-list';
 
 type DeleteSheetProps = { runId: string; onDelete: () => void; onClose: () => void };

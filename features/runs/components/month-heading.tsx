@@ -2,11 +2,11 @@ import { formatCountOf, formatDistance, type Units } from '@kilopaw/rules';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Spread } from '@/components/ui/spread';
 import { Text } from '@/components/ui/text';
 import { Space } from '@/constants/theme';
 
-import type { RunMonth } from '../store/run-months';
-import { Spread } from './spread';
+import type { RunMonth } from '../utils/run-months';
 
 type MonthHeadingProps = { month: Omit<RunMonth<unknown>, 'data'>; units: Units };
 

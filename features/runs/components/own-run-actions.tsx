@@ -13,7 +13,7 @@ import type { RunView } from '@/features/account/store/account-view';
 
 import { useRunRoute } from '../hooks/use-run-route';
 import { useShareGpx } from '../hooks/use-share-gpx';
-import { trimEnds } from '../store/trim-ends';
+import { trimEnds } from '../utils/trim-ends';
 import { DeleteSheet } from './delete-sheet';
 import { TrimSheet } from './trim-sheet';
 

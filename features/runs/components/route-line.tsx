@@ -8,7 +8,7 @@ import { Space } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
 import { useLayoutWidth } from '../hooks/use-layout-width';
-import { fitRoute, pathThrough, type DrawnPoint } from './route-drawing';
+import { fitRoute, pathThrough, type DrawnPoint } from '../utils/route-drawing';
 import { RouteFrame } from './route-frame';
 
 const LINE_WIDTH = 3.5;

@@ -10,7 +10,7 @@ import { Space } from '@/constants/theme';
 import { useAccount } from '@/features/account/hooks/use-account';
 import type { RunView } from '@/features/account/store/account-view';
 
-import { otherRecorders } from '../store/other-recorders';
+import { otherRecorders } from '../utils/other-recorders';
 import { ImportActions } from './import-actions';
 import { OwnRunActions } from './own-run-actions';
 import { RenameButton } from './rename-button';

@@ -9,7 +9,7 @@ import { useUnits } from '@/features/account/hooks/use-account';
 import { useRunRoute } from '../hooks/use-run-route';
 import { RouteFrame } from './route-frame';
 import { RouteLine } from './route-line';
-import { Splits } from './splits';
+import { Splits } from './run-splits';
 
 const ROUTE_HEIGHT = 220;
 

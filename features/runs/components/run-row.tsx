@@ -13,6 +13,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
+import { Spread } from '@/components/ui/spread';
 import { Text } from '@/components/ui/text';
 import { Radius, Size, Space } from '@/constants/theme';
 import type { RunView } from '@/features/account/store/account-view';
@@ -21,7 +22,6 @@ import { useTheme } from '@/hooks/use-theme';
 import { Distance } from './distance';
 import { SyncFailureNotice } from './run-notices';
 import { RunTags, tagLabelsOf } from './run-tags';
-import { Spread } from './spread';
 
 type RunRowProps = { run: RunView; units: Units; isFirst: boolean; isLast: boolean };
 

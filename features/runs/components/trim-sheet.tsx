@@ -5,7 +5,7 @@ import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { useAccount } from '@/features/account/hooks/use-account';
 
 import { useTrim } from '../hooks/use-trim';
-import { consequencesOfTrimming } from '../store/consequences';
+import { consequencesOfTrimming } from '../utils/consequences';
 import { ConsequenceList } from './consequence-list';
 import { RouteLine } from './route-line';
 import { TrimControls } from './trim-controls';

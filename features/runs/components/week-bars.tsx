@@ -7,7 +7,7 @@ import { Space } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
 import { useLayoutWidth } from '../hooks/use-layout-width';
-import type { Week } from '../store/weekly-distance';
+import type { Week } from '../utils/weekly-distance';
 
 const CHART_HEIGHT = 72;
 const EMPTY_BAR_HEIGHT = 3;

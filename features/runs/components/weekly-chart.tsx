@@ -5,13 +5,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { Section } from '@/components/ui/section';
+import { Spread } from '@/components/ui/spread';
 import { Text } from '@/components/ui/text';
 import { Space } from '@/constants/theme';
 
 import { useToday } from '../hooks/use-today';
-import { formatDay, WEEK_COUNT, weeklyDistance, weekName } from '../store/weekly-distance';
+import { formatDay, WEEK_COUNT, weeklyDistance, weekName } from '../utils/weekly-distance';
 import { Distance } from './distance';
-import { Spread } from './spread';
 import { WeekBars } from './week-bars';
 
 export function WeeklyChart({ runs, units }: { runs: Run[]; units: Units }): ReactElement | null {

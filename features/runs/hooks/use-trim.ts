@@ -4,7 +4,7 @@ import { useDeferredValue, useState } from 'react';
 
 import { useSync } from '@/features/sync/hooks/use-sync';
 
-import { trimEnds } from '../store/trim-ends';
+import { trimEnds } from '../utils/trim-ends';
 
 export type Trim = {
   /** Which of the possible ends is chosen, from 0 to `lastPosition`. */

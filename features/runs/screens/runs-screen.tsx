@@ -14,7 +14,7 @@ import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 import { MonthHeading } from '../components/month-heading';
 import { RunRow } from '../components/run-row';
 import { RunsOverview } from '../components/runs-overview';
-import { runMonths } from '../store/run-months';
+import { runMonths } from '../utils/run-months';
 
 const MOUNTED_SCREENFULS = 9;
 const PORTRAIT_SIZE = 168;

@@ -11,7 +11,7 @@ import { useAccount } from '@/features/account/hooks/use-account';
 import { PetPicker } from '@/features/pet/components/pet-picker';
 
 import { usePurchase } from '../hooks/use-purchase';
-import { lookWith } from '../store/wardrobe';
+import { lookWith } from '../utils/wardrobe';
 import { Preview } from './preview';
 
 type BuySheetProps = {

@@ -13,7 +13,7 @@ import { useAccount } from '@/features/account/hooks/use-account';
 import { ItemIcon } from '@/features/pet/components/item-icon';
 import { useTheme } from '@/hooks/use-theme';
 
-import { describeShortfall } from '../store/shortfall';
+import { describeShortfall } from '../utils/shortfall';
 
 const ICON_POINTS = 48;
 

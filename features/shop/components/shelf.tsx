@@ -10,7 +10,7 @@ import { Section } from '@/components/ui/section';
 
 import type { Fitting } from '../hooks/use-fitting';
 import type { Wardrobe } from '../hooks/use-wardrobe';
-import { findOwned } from '../store/wardrobe';
+import { findOwned } from '../utils/wardrobe';
 import { ForSaleRow, OwnedRow } from './item-rows';
 
 const HEADINGS: Record<ItemKind, { icon: LucideIcon; title: string }> = {

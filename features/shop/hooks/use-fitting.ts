@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useAccount, useActivePet } from '@/features/account/hooks/use-account';
 import { useDevice } from '@/hooks/use-services';
 
-import { findOwned, lookWith } from '../store/wardrobe';
+import { findOwned, lookWith } from '../utils/wardrobe';
 
 /** The pet in the shop's preview, and the item that it is trying on. */
 export type Fitting = {

@@ -7,8 +7,8 @@ import { useAccount } from '@/features/account/hooks/use-account';
 import { useSync } from '@/features/sync/hooks/use-sync';
 import { useDevice } from '@/hooks/use-services';
 
-import { describeShortfall } from '../store/shortfall';
-import { findOwned } from '../store/wardrobe';
+import { describeShortfall } from '../utils/shortfall';
+import { findOwned } from '../utils/wardrobe';
 
 const LOW_BALANCE_STATUS = 422;
 

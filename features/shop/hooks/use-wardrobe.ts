@@ -4,7 +4,7 @@ import { useMutation, useMutationState } from '@tanstack/react-query';
 import { useAccount } from '@/features/account/hooks/use-account';
 import { useSync } from '@/features/sync/hooks/use-sync';
 
-import { applyEquipChange, type EquipChange } from '../store/wardrobe';
+import { applyEquipChange, type EquipChange } from '../utils/wardrobe';
 
 const EQUIP = 'equip';
 

@@ -2,7 +2,7 @@ import { ApiError, type UserApi } from '@kilopaw/api-client';
 
 import type { Storage } from '@/device/storage/types';
 import type { Auth } from '@/features/auth/store/auth';
-import { userKey } from '@/features/auth/store/user-key';
+import { userKey } from '@/features/auth/utils/user-key';
 
 const MARK_PREFIX = 'erased/';
 

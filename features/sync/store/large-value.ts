@@ -1,6 +1,6 @@
 import type { Storage } from '@/device/storage/types';
 
-import { parseStored } from './parse-stored';
+import { parseStored } from '../utils/parse-stored';
 
 // JSON of any size, for a store that cannot read back a value of more than about 2 MB. The key
 // itself holds a head that names the chunks. It is written last, and a new value goes to the slot

@@ -3,7 +3,7 @@ import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Storage } from '@/device/storage/types';
-import { userKey } from '@/features/auth/store/user-key';
+import { userKey } from '@/features/auth/utils/user-key';
 
 import type { Change, QueuedChange } from './changes';
 import { keysOfLargeValue, readLargeValue, writeLargeValue } from './large-value';

@@ -4,7 +4,7 @@ import { Mutex } from 'async-mutex';
 
 import type { Clock } from '@/device/clock/types';
 
-import { backoffMs } from './backoff';
+import { backoffMs } from '../utils/backoff';
 
 export type RetryLoop = {
   start(): void;

@@ -5,7 +5,7 @@ import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Device } from '@/device/types';
-import { userKey } from '@/features/auth/store/user-key';
+import { userKey } from '@/features/auth/utils/user-key';
 
 import type { QueuedChange } from './changes';
 import { keysOfLargeValue, readLargeValue, writeLargeValue } from './large-value';

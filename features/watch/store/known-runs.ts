@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { Storage } from '@/device/storage/types';
-import { userKey } from '@/features/auth/store/user-key';
+import { userKey } from '@/features/auth/utils/user-key';
 
 import { runStateSchema, type RunState } from '../protocol/run-state';
 

@@ -1,6 +1,6 @@
 import { fixesAlong, moving, PET_ID, USER_ID } from '@kilopaw/rules/testing';
 
-import { userKey } from '@/features/auth/store/user-key';
+import { userKey } from '@/features/auth/utils/user-key';
 import { aRecordingMessage } from '@/test/support/watch-builders';
 import { aPhoneWithWatch } from '@/test/support/watch-phone';
 

@@ -4,9 +4,9 @@ import type { WatchLink } from '@/device/watch-link/types';
 import type { Sync } from '@/features/sync/store/sync';
 
 import { readWatchMessage } from '../protocol/messages';
+import { toRecording } from '../utils/to-recording';
 import type { Publisher } from './publisher';
 import type { RunMirror } from './run-mirror';
-import { toRecording } from './to-recording';
 import type { InboxProblem, WatchStore } from './watch-state';
 
 const RUN_IDS_PER_RECEIPT = 100;

@@ -1,6 +1,6 @@
 import { gainsFromRuns, type Account, type Gains, type Run } from '@kilopaw/rules';
 
-import type { Arrivals } from './import-log';
+import type { Arrivals } from '../store/import-log';
 
 export type ArrivalNews = { runs: Run[]; gains: Gains };
 

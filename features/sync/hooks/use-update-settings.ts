@@ -1,7 +1,7 @@
 import type { SettingsEdit } from '@kilopaw/rules';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { useSync } from '@/features/sync/hooks/use-sync';
+import { useSync } from './use-sync';
 
 export function useUpdateSettings(): UseMutationResult<void, Error, SettingsEdit> {
   const sync = useSync();
