@@ -1,4 +1,3 @@
-import { formatRunDate, formatRunTime } from '@kilopaw/rules';
 import { useMutation } from '@tanstack/react-query';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import type { ReactElement } from 'react';
@@ -10,6 +9,7 @@ import { Section } from '@/components/ui/section';
 import { SwitchRow } from '@/components/ui/switch-row';
 import type { Clock } from '@/device/clock/types';
 import { useAccount } from '@/features/account/hooks/use-account';
+import { formatRunStart } from '@/features/runs/utils/format-run-start';
 import { useDevice } from '@/hooks/use-services';
 
 import { useHealthImport, useImportState } from '../hooks/use-health-import';
@@ -72,9 +72,8 @@ function LastCheckRow(): ReactElement {
 }
 
 function formatMoment(at: number, clock: Clock): string {
-  const moment = {
+  return formatRunStart({
     startedAt: new Date(at).toISOString(),
     utcOffsetMinutes: clock.utcOffsetMinutes(at),
-  };
-  return `${formatRunDate(moment, 'd MMM')}, ${formatRunTime(moment)}`;
+  });
 }

@@ -1,10 +1,4 @@
-import {
-  formatCount,
-  formatDistance,
-  formatRunDate,
-  formatRunTime,
-  sourceTag,
-} from '@kilopaw/rules';
+import { formatCount, formatDistance, sourceTag } from '@kilopaw/rules';
 import { useState, type ReactElement } from 'react';
 
 import { BottomSheet } from '@/components/ui/bottom-sheet';
@@ -12,6 +6,7 @@ import { Card } from '@/components/ui/card';
 import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import { useUnits } from '@/features/account/hooks/use-account';
+import { formatRunStart } from '@/features/runs/utils/format-run-start';
 
 import { LOOK_BACK_DAYS } from '../store/import-log';
 import type { LeftOutWorkout } from '../utils/left-out';
@@ -48,11 +43,10 @@ export function LeftOutRow({ workouts }: { workouts: LeftOutWorkout[] }): ReactE
 
 function WorkoutRow({ workout }: { workout: LeftOutWorkout }): ReactElement {
   const units = useUnits();
-  const start = `${formatRunDate(workout, 'd MMM')}, ${formatRunTime(workout)}`;
   return (
     <Row
       label={sourceTag(workout)}
-      description={`${start}\n${workout.why}`}
+      description={`${formatRunStart(workout)}\n${workout.why}`}
       value={workout.meters > 0 ? formatDistance(workout.meters, units) : undefined}
     />
   );

@@ -8,6 +8,8 @@ import {
   type Units,
 } from '@kilopaw/rules';
 
+import { formChangesIn } from '@/features/runs/utils/form-changes';
+
 /** "10.00 km from Garmin Connect", "25.00 km in 3 runs from 2 apps" */
 export function arrivalHeadline(runs: Run[], units: Units): string {
   const distance = formatDistance(
@@ -21,9 +23,9 @@ export function arrivalHeadline(runs: Run[], units: Units): string {
 }
 
 /** "Form 2", "Yellow belt", "2 new badges" */
-export function milestonesIn({ pets, belt, newBadges }: Gains): string[] {
-  const grownPets = pets.filter(({ before, after }) => after.form > before.form);
-  const milestones = grownPets.map(({ after }) => `Form ${after.form}`);
+export function milestonesIn(gains: Gains): string[] {
+  const { belt, newBadges } = gains;
+  const milestones = formChangesIn(gains).map(({ after }) => `Form ${after.form}`);
   if (belt) milestones.push(`${belt.name} belt`);
   if (newBadges.length > 0) milestones.push(formatCountOf(newBadges.length, 'new badge'));
   return milestones;

@@ -11,6 +11,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ProgressBar } from '@/components/ui/progress-bar';
+import { Spread } from '@/components/ui/spread';
 import { Text } from '@/components/ui/text';
 import { Space } from '@/constants/theme';
 
@@ -36,14 +37,14 @@ export function GrowthBar({ pet, from = pet, units }: GrowthBarProps): ReactElem
 
   return (
     <View style={styles.growth}>
-      <View style={styles.words}>
+      <Spread>
         <Text variant="label">{`${FORM_NAMES[pet.form]} · Form ${pet.form} of ${FINAL_FORM}`}</Text>
         <Text variant="caption" color="textMuted">
           {next
             ? `${formatDistanceLeft(next.metersLeft, units)} to form ${next.form}`
             : `${formatDistance(pet.meters, units)} together`}
         </Text>
-      </View>
+      </Spread>
       <ProgressBar
         key={startsEmpty ? 'new stage' : 'same stage'}
         label={`${pet.name}’s growth`}
@@ -58,11 +59,4 @@ export function GrowthBar({ pet, from = pet, units }: GrowthBarProps): ReactElem
 
 const styles = StyleSheet.create({
   growth: { gap: Space.sm },
-  words: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: Space.md,
-  },
 });

@@ -1,4 +1,4 @@
-import { localStart } from '@kilopaw/rules';
+import { localTime } from '@kilopaw/rules';
 import { useSyncExternalStore } from 'react';
 
 import { useDevice } from '@/hooks/use-services';
@@ -21,11 +21,7 @@ export function useDaylight(): Daylight {
 
   function daylightNow(): Daylight {
     const now = clock.now();
-    const { hour } = localStart({
-      startedAt: new Date(now).toISOString(),
-      utcOffsetMinutes: clock.utcOffsetMinutes(now),
-    });
-    return daylightAt(hour);
+    return daylightAt(localTime(now, clock.utcOffsetMinutes(now)).hour);
   }
 
   return useSyncExternalStore(subscribe, daylightNow);

@@ -7,10 +7,11 @@ import { useEffect, type ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 
-import { useRecorder, useRecorderState } from '../hooks/use-recorder';
+import { useRecorder } from '../hooks/use-recorder';
 import { useSensorAccess } from '../hooks/use-sensor-access';
 import type { LiveRun } from '../store/recorder-types';
 import { AccessNotice } from './access-notice';
+import { StorageNotice } from './storage-notice';
 
 const WEAK_SENSOR_NOTICES = {
   outdoor: {
@@ -26,17 +27,9 @@ const WEAK_SENSOR_NOTICES = {
 };
 
 export function LiveNotices({ live }: { live: LiveRun }): ReactElement {
-  const isStorageFailing = useRecorderState((state) => state.isStorageFailing);
-
   return (
     <>
-      {isStorageFailing && (
-        <Notice
-          tone="danger"
-          title="Storage is full or failing"
-          message="Recording goes on, but keep Kilopaw open until this run has synced."
-        />
-      )}
+      <StorageNotice advice="Recording goes on, but keep Kilopaw open until this run has synced." />
       {live.pausedBy === 'recovery' && (
         <Notice
           title="Your run is safe"

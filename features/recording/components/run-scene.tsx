@@ -2,7 +2,6 @@ import { lookOf, type RunMode } from '@kilopaw/rules';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Radius } from '@/constants/theme';
 import { useAccount } from '@/features/account/hooks/use-account';
 import { PetScene } from '@/features/pet/scene/pet-scene';
 
@@ -26,5 +25,5 @@ export function RunScene({ petId, mode, secondsPerKm }: RunSceneProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  scene: { flex: 1, minHeight: 132, borderRadius: Radius.scene, overflow: 'hidden' },
+  scene: { flex: 1, minHeight: 132 },
 });

@@ -7,7 +7,8 @@ import { NewBadges } from '@/features/badges/components/new-badges';
 import { NewForms } from '@/features/runs/components/new-forms';
 import { RunFigures } from '@/features/runs/components/run-figures';
 import { RunRewards } from '@/features/runs/components/run-rewards';
-import { RunRoute, RunSplits } from '@/features/runs/components/run-route';
+import { RunRoute } from '@/features/runs/components/run-route';
+import { RunSplits } from '@/features/runs/components/run-splits';
 
 import { StrideCalibration } from './stride-calibration';
 

@@ -1,14 +1,13 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { TextField } from '@/components/ui/text-field';
 import { NotSavedNotice } from '@/features/sync/components/not-saved-notice';
-import { useSync } from '@/features/sync/hooks/use-sync';
+import { useUpdateSettings } from '@/features/sync/hooks/use-update-settings';
 
 import type { StrideInput } from '../utils/stride-input';
 
-type StrideFormProps = {
+export type StrideFormProps = {
   label: string;
   unit: string;
   hint: string;
@@ -18,15 +17,17 @@ type StrideFormProps = {
 };
 
 /** One number, from which the stride of future runs is set. */
-export function StrideForm(props: StrideFormProps): ReactElement {
-  const { label, unit, hint, initialText = '', read, onSaved } = props;
-  const sync = useSync();
+export function StrideForm({
+  label,
+  unit,
+  hint,
+  initialText = '',
+  read,
+  onSaved,
+}: StrideFormProps): ReactElement {
   const [text, setText] = useState(initialText);
   const [error, setError] = useState<string>();
-  const save = useMutation({
-    mutationFn: (strideMeters: number) => sync.updateSettings({ strideMeters }),
-    onSuccess: onSaved,
-  });
+  const save = useUpdateSettings();
 
   function change(newText: string): void {
     setText(newText);
@@ -36,7 +37,7 @@ export function StrideForm(props: StrideFormProps): ReactElement {
   function submit(): void {
     const input = read(text);
     if ('error' in input) setError(input.error);
-    else save.mutate(input.strideMeters);
+    else save.mutate({ strideMeters: input.strideMeters }, { onSuccess: onSaved });
   }
 
   return (

@@ -5,22 +5,14 @@ import { Notice } from '@/components/ui/notice';
 import type { RunView } from '@/features/account/store/account-view';
 import { RideNotice, UncountedNotice } from '@/features/runs/components/run-notices';
 
-import { useRecorderState } from '../hooks/use-recorder';
+import { StorageNotice } from './storage-notice';
 
 type SummaryNoticesProps = { run: RunView; isAwaitingWatch: boolean };
 
 export function SummaryNotices({ run, isAwaitingWatch }: SummaryNoticesProps): ReactElement {
-  const isStorageFailing = useRecorderState((state) => state.isStorageFailing);
-
   return (
     <>
-      {isStorageFailing && (
-        <Notice
-          tone="danger"
-          title="Storage is full or failing"
-          message="Press Done, and keep Kilopaw open until this run has synced."
-        />
-      )}
+      <StorageNotice advice="Press Done, and keep Kilopaw open until this run has synced." />
       {isAwaitingWatch && (
         <Notice
           icon={Watch}

@@ -4,11 +4,12 @@ import type { ReactElement } from 'react';
 import { useAccount } from '@/features/account/hooks/use-account';
 import { FormChange } from '@/features/pet/components/form-change';
 
+import { formChangesIn } from '../utils/form-changes';
+
 export function NewForms({ gains }: { gains: Gains }): ReactElement[] {
   const { ownedItems } = useAccount();
-  const grownPets = gains.pets.filter(({ before, after }) => after.form > before.form);
 
-  return grownPets.map(({ before, after }) => (
+  return formChangesIn(gains).map(({ before, after }) => (
     <FormChange
       key={after.id}
       name={after.name}

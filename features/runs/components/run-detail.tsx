@@ -17,7 +17,8 @@ import { RenameButton } from './rename-button';
 import { RunEarnings } from './run-earnings';
 import { RunFigures } from './run-figures';
 import { RideNotice, SyncFailureNotice, UncountedNotice } from './run-notices';
-import { RunRoute, RunSplits } from './run-route';
+import { RunRoute } from './run-route';
+import { RunSplits } from './run-splits';
 import { RunTags } from './run-tags';
 
 type RunDetailProps = { run: RunView; onBack: () => void; onDelete: () => void };

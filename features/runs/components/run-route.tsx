@@ -4,12 +4,10 @@ import { ActivityIndicator } from 'react-native-paper';
 
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
-import { useUnits } from '@/features/account/hooks/use-account';
 
 import { useRunRoute } from '../hooks/use-run-route';
 import { RouteFrame } from './route-frame';
 import { RouteLine } from './route-line';
-import { Splits } from './run-splits';
 
 const ROUTE_HEIGHT = 220;
 
@@ -30,10 +28,4 @@ export function RunRoute({ run }: { run: Run }): ReactElement | null {
       )}
     </RouteFrame>
   );
-}
-
-/** A run's splits, once its route has loaded. */
-export function RunSplits({ run }: { run: Run }): ReactElement {
-  const { data: route } = useRunRoute(run);
-  return <Splits run={run} route={route} units={useUnits()} />;
 }

@@ -2,8 +2,6 @@ import {
   formatDistance,
   formatDuration,
   formatPace,
-  formatRunDate,
-  formatRunTime,
   paceOf,
   runTitle,
   type Units,
@@ -19,6 +17,7 @@ import { Radius, Size, Space } from '@/constants/theme';
 import type { RunView } from '@/features/account/store/account-view';
 import { useTheme } from '@/hooks/use-theme';
 
+import { formatRunStart } from '../utils/format-run-start';
 import { Distance } from './distance';
 import { SyncFailureNotice } from './run-notices';
 import { RunTags, tagLabelsOf } from './run-tags';
@@ -30,7 +29,7 @@ export function RunRow({ run, units, isFirst, isLast }: RunRowProps): ReactEleme
   const { colors } = useTheme();
   const navigation = useNavigation();
   const title = runTitle(run);
-  const start = `${formatRunDate(run, 'EEE d MMM')}, ${formatRunTime(run)}`;
+  const start = formatRunStart(run, 'EEE d MMM');
   const distance = formatDistance(run.meters, units);
   const time = formatDuration(run.activeSeconds);
   const pace = formatPace(paceOf(run), units);

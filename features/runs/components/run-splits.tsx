@@ -6,8 +6,7 @@ import {
   paceFigure,
   paceOf,
   splitsOf,
-  type RoutePoint,
-  type RunTotals,
+  type Run,
   type Split,
   type Units,
 } from '@kilopaw/rules';
@@ -21,16 +20,19 @@ import { Icon } from '@/components/ui/icon';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { Radius, Size, Space } from '@/constants/theme';
+import { useUnits } from '@/features/account/hooks/use-account';
 import { useTheme } from '@/hooks/use-theme';
+
+import { useRunRoute } from '../hooks/use-run-route';
 
 const UNIT_NAMES: Record<Units, string> = { km: 'Kilometre', mi: 'Mile' };
 const NUMBER_WIDTH = 34;
 const PACE_WIDTH = 42;
 
-type SplitsProps = { run: RunTotals; route: RoutePoint[] | undefined; units: Units };
-
 /** A whole section, or nothing for a run with fewer than two splits. */
-export function Splits({ run, route, units }: SplitsProps): ReactElement | null {
+export function RunSplits({ run }: { run: Run }): ReactElement | null {
+  const units = useUnits();
+  const { data: route } = useRunRoute(run);
   const splits = splitsOf(run, route, units);
   if (splits.length < 2) return null;
 

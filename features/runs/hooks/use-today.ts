@@ -1,4 +1,4 @@
-import { localStart } from '@kilopaw/rules';
+import { localTime } from '@kilopaw/rules';
 import { useSyncExternalStore } from 'react';
 
 import { useDevice } from '@/hooks/use-services';
@@ -9,8 +9,7 @@ export function useToday(): number {
 
   function readToday(): number {
     const now = clock.now();
-    const startedAt = new Date(now).toISOString();
-    return localStart({ startedAt, utcOffsetMinutes: clock.utcOffsetMinutes(now) }).dayNumber;
+    return localTime(now, clock.utcOffsetMinutes(now)).dayNumber;
   }
 
   return useSyncExternalStore(lifecycle.onChange, readToday);
