@@ -15,7 +15,6 @@ const light = {
   faint: '#A3A3A0',
   border: 'rgba(0, 0, 0, 0.14)',
   borderStrong: 'rgba(0, 0, 0, 0.28)',
-  pressed: 'rgba(0, 0, 0, 0.06)',
   ink: '#191918',
   onInk: '#FFFFFF',
   accent: '#BC430E',
@@ -27,6 +26,8 @@ const light = {
   danger: '#BE2626',
   dangerSoft: '#FCECEC',
   overlay: 'rgba(0, 0, 0, 0.36)',
+  /** The light that a pet is revealed in. */
+  flash: '#FFFFFF',
 };
 
 export type Palette = typeof light;
@@ -45,7 +46,6 @@ const dark: Palette = {
   faint: '#696967',
   border: 'rgba(255, 255, 255, 0.15)',
   borderStrong: 'rgba(255, 255, 255, 0.3)',
-  pressed: 'rgba(255, 255, 255, 0.08)',
   ink: '#EDEDEB',
   onInk: '#161616',
   accent: '#FF9559',
@@ -57,6 +57,7 @@ const dark: Palette = {
   danger: '#FF8A80',
   dangerSoft: '#361E1D',
   overlay: 'rgba(0, 0, 0, 0.6)',
+  flash: '#FFFFFF',
 };
 
 export const Colors: Record<Scheme, Palette> = { light, dark };
@@ -99,18 +100,23 @@ export const Typography = {
 
 export type TextVariant = keyof typeof Typography;
 
-export const Space = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, gutter: 16 };
+/** How far the phone's text size may enlarge each kind of text. A button's keeps to one line. */
+export const MaxTextScale = { body: 2, button: 1.5, large: 1.4 };
+
+export const Space = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, gutter: 16 };
 
 export const Radius = { small: 6, card: 12, scene: 20, sheet: 22, pill: 999 };
 
 export const Size = {
   hairline: StyleSheet.hairlineWidth,
+  outline: 1,
   target: 44,
   button: 54,
   tabBar: 60,
   iconSmall: 15,
   icon: 20,
   iconLarge: 22,
+  iconHero: 32,
   iconStroke: 1.8,
   maxContentWidth: 600,
 };

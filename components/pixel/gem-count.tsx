@@ -7,6 +7,9 @@ import { Space } from '@/constants/theme';
 
 import { GemIcon } from './gem-icon';
 
+const GEM_POINTS = 24;
+const COMPACT_GEM_POINTS = 18;
+
 type GemCountProps = {
   gems: number;
   /** For a price in a row. */
@@ -16,7 +19,7 @@ type GemCountProps = {
 export function GemCount({ gems, compact = false }: GemCountProps): ReactElement {
   return (
     <View accessible role="img" aria-label={formatCountOf(gems, 'gem')} style={styles.count}>
-      <GemIcon size={compact ? 18 : 24} />
+      <GemIcon size={compact ? COMPACT_GEM_POINTS : GEM_POINTS} />
       <Text variant={compact ? 'figureSmall' : 'figure'}>{formatCount(gems)}</Text>
     </View>
   );

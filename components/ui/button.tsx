@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Button as PaperButton } from 'react-native-paper';
 
-import { Radius, Size, Space, Typography, type ColorName } from '@/constants/theme';
+import { MaxTextScale, Radius, Size, Space, Typography, type ColorName } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
 import { Icon } from './icon';
@@ -17,9 +17,6 @@ const LOOKS: Record<Variant, Look> = {
   quiet: { mode: 'text', text: 'textMuted' },
   danger: { mode: 'contained', text: 'onInk', ground: 'danger' },
 };
-
-// Paper keeps a label on one line, so it cannot grow as far as body text.
-const LABEL_MAX_SCALE = 1.5;
 
 type ButtonProps = {
   label: string;
@@ -67,7 +64,7 @@ export function Button({
       disabled={disabled}
       onPress={press}
       accessibilityLabel={ariaLabel}
-      maxFontSizeMultiplier={LABEL_MAX_SCALE}
+      maxFontSizeMultiplier={MaxTextScale.button}
       style={[styles.pill, style]}
       contentStyle={compact ? styles.compactContent : styles.content}
       labelStyle={compact ? Typography.label : Typography.button}

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Space } from '@/constants/theme';
+import { Size, Space } from '@/constants/theme';
 
 import { Icon } from './icon';
 import { Text } from './text';
@@ -27,7 +27,7 @@ export function EmptyState({
   return (
     <View style={styles.state}>
       {picture}
-      {icon && <Icon icon={icon} size={Space.xxl} color="textMuted" />}
+      {icon && <Icon icon={icon} size={Size.iconHero} color="textMuted" />}
       <View style={styles.words}>
         <Text variant="heading" align="center">
           {title}

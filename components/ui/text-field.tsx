@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 
-import { Radius, Space } from '@/constants/theme';
+import { Radius, Size, Space } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useTheme } from '@/hooks/use-theme';
 
@@ -48,5 +48,5 @@ export function TextField({ label, suffix, hint, error, ...input }: TextFieldPro
 
 const styles = StyleSheet.create({
   field: { gap: Space.sm },
-  outline: { borderRadius: Radius.card, borderWidth: 1 },
+  outline: { borderRadius: Radius.card, borderWidth: Size.outline },
 });

@@ -5,7 +5,7 @@ import {
   type TextStyle,
 } from 'react-native';
 
-import { Typography, type ColorName, type TextVariant } from '@/constants/theme';
+import { MaxTextScale, Typography, type ColorName, type TextVariant } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
 type TextProps = NativeTextProps & {
@@ -16,8 +16,6 @@ type TextProps = NativeTextProps & {
 
 // As in the system's own apps, type that is already large grows less than body text does.
 const LARGE_FONT_SIZE = 24;
-const LARGE_TYPE_MAX_SCALE = 1.4;
-const MAX_SCALE = 2;
 
 export function Text({
   variant = 'body',
@@ -33,7 +31,9 @@ export function Text({
   const lineHeight = props.adjustsFontSizeToFit ? undefined : type.lineHeight;
   return (
     <NativeText
-      maxFontSizeMultiplier={type.fontSize >= LARGE_FONT_SIZE ? LARGE_TYPE_MAX_SCALE : MAX_SCALE}
+      maxFontSizeMultiplier={
+        type.fontSize >= LARGE_FONT_SIZE ? MaxTextScale.large : MaxTextScale.body
+      }
       style={[{ ...type, lineHeight, color: colors[color], textAlign: align }, style]}
       {...props}
     />

@@ -29,6 +29,7 @@ export function viewAccount(account: Account, changes: QueuedChange[]): AccountV
   const syncByRunId = syncOfUploads(changes);
   return {
     ...settled,
+    // A spread copies a long history several times more slowly.
     runs: settled.runs.map((run) => Object.assign({}, run, syncByRunId.get(run.id) ?? SYNCED)),
     activePet: settled.pets.find((pet) => pet.id === settled.user.activePetId),
     settledGems: Math.min(account.user.gems, settled.user.gems),

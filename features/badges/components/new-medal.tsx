@@ -16,7 +16,7 @@ import { PixelImage } from '@/components/pixel/pixel-image';
 import { Medal } from './medal';
 
 const SPARKLES: ImageRequireSource = require('@/assets/world/medal-sparkles.png');
-const SIZE = 80;
+const MEDAL_POINTS = 80;
 const BOUNCE = { duration: 500, dampingRatio: 0.45 };
 const SPARKLE = { duration: 900 };
 
@@ -42,13 +42,13 @@ export function NewMedal({ code, delayMs }: NewMedalProps): ReactElement {
   return (
     <View>
       <Animated.View style={lockedStyle}>
-        <Medal code={code} size={SIZE} locked />
+        <Medal code={code} size={MEDAL_POINTS} locked />
       </Animated.View>
       <Animated.View style={[StyleSheet.absoluteFill, earnedStyle]}>
-        <Medal code={code} size={SIZE} />
+        <Medal code={code} size={MEDAL_POINTS} />
       </Animated.View>
       <Animated.View style={[StyleSheet.absoluteFill, sparklesStyle]}>
-        <PixelImage source={SPARKLES} artSize={MEDAL_SIZE} size={SIZE} />
+        <PixelImage source={SPARKLES} artSize={MEDAL_SIZE} size={MEDAL_POINTS} />
       </Animated.View>
     </View>
   );

@@ -23,7 +23,7 @@ const STAGE_SHARE_OF_HEIGHT = 0.26;
 type AdoptionFormProps = { adoption: Adoption; onBack: () => void };
 
 export function AdoptionForm({ adoption, onBack }: AdoptionFormProps): ReactElement {
-  const window = useWindowDimensions();
+  const { height } = useWindowDimensions();
   const peeks = useCycles(IDLE_CYCLES_PER_SECOND);
 
   return (
@@ -53,7 +53,7 @@ export function AdoptionForm({ adoption, onBack }: AdoptionFormProps): ReactElem
         onChangeText={adoption.setName}
       />
       <Obstacle failure={adoption.failure} />
-      <Stage label={BASKET_DESCRIPTION} maxHeight={window.height * STAGE_SHARE_OF_HEIGHT}>
+      <Stage label={BASKET_DESCRIPTION} maxHeight={height * STAGE_SHARE_OF_HEIGHT}>
         <Basket motion="peek" cycles={peeks} />
       </Stage>
       <CoatOdds />

@@ -3,6 +3,8 @@ import { Fill, Group } from '@shopify/react-native-skia';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Easing, useDerivedValue, useSharedValue, withTiming } from 'react-native-reanimated';
 
+import { useTheme } from '@/hooks/use-theme';
+
 import { useCycles } from '../hooks/use-cycles';
 import {
   CELEBRATE_CYCLES_PER_SECOND,
@@ -36,16 +38,17 @@ export function Celebration({
   isRevealed,
   children,
 }: CelebrationProps): ReactElement {
+  const { colors } = useTheme();
   const seconds = useCycles(isRevealed ? 1 : 0);
   const turns = useDerivedValue(() => seconds.get() * BACKDROP_CYCLES_PER_SECOND);
   const leaps = useDerivedValue(() => seconds.get() * CELEBRATE_CYCLES_PER_SECOND);
   const breaths = useDerivedValue(() => seconds.get() * IDLE_CYCLES_PER_SECOND);
-  const leapingOpacity = useDerivedValue(() => Number(leaps.get() < LEAP_COUNT));
+  const leapingOpacity = useDerivedValue(() => (leaps.get() < LEAP_COUNT ? 1 : 0));
   const settledOpacity = useDerivedValue(() => 1 - leapingOpacity.get());
 
   const flashOpacity = useSharedValue(1);
   const burst = useSharedValue(0);
-  const confettiOpacity = useDerivedValue(() => Number(burst.get() < 1));
+  const confettiOpacity = useDerivedValue(() => (burst.get() < 1 ? 1 : 0));
 
   useEffect(() => {
     if (!isRevealed) return;
@@ -57,7 +60,7 @@ export function Celebration({
     <Stage label={label} maxHeight={maxHeight}>
       {!isRevealed && children}
       {/* Mounted from the start, so that its sheets have loaded by the reveal. */}
-      <Group opacity={Number(isRevealed)}>
+      <Group opacity={isRevealed ? 1 : 0}>
         <StageLayer backdrop={backdrop} layer="backdrop" cycles={turns} />
         <Group opacity={confettiOpacity}>
           <StageLayer backdrop={backdrop} layer="confetti" cycles={burst} />
@@ -68,7 +71,7 @@ export function Celebration({
         <Group opacity={settledOpacity}>
           <PetSprite look={look} motion="idle" cycles={breaths} />
         </Group>
-        <Fill color="white" opacity={flashOpacity} />
+        <Fill color={colors.flash} opacity={flashOpacity} />
       </Group>
     </Stage>
   );

@@ -32,7 +32,7 @@ export function CoatReveal({ pet, onContinue }: CoatRevealProps): ReactElement {
   const news = `Meet ${pet.name}. ${COATS[pet.coat].name} coat. ${TIER_NAMES[pet.tier]}.`;
   const isRevealed = useReveal(rattleCount * RATTLE_MS, news);
   const rattles = useCycles(isRevealed ? 0 : 1000 / RATTLE_MS);
-  const window = useWindowDimensions();
+  const { height } = useWindowDimensions();
 
   return (
     <Screen footer={isRevealed && <Button label="Continue" onPress={onContinue} />}>
@@ -40,7 +40,7 @@ export function CoatReveal({ pet, onContinue }: CoatRevealProps): ReactElement {
         label={isRevealed ? describePet(pet.name, pet) : BASKET_DESCRIPTION}
         look={pet}
         backdrop={backdrop}
-        maxHeight={window.height * STAGE_SHARE_OF_HEIGHT}
+        maxHeight={height * STAGE_SHARE_OF_HEIGHT}
         isRevealed={isRevealed}
       >
         <Basket motion="rattle" cycles={rattles} />

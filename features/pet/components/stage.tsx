@@ -20,9 +20,9 @@ type StageProps = {
 
 export function Stage({ label, maxHeight, children }: StageProps): ReactElement {
   const { colors } = useTheme();
-  const window = useWindowDimensions();
+  const windowWidth = useWindowDimensions().width;
   const scale = pixelScale(maxHeight, STAGE.height);
-  const width = Math.min(window.width, STAGE.width * scale);
+  const width = Math.min(windowWidth, STAGE.width * scale);
   const origin = [{ translateX: snapToDevice(width / 2) }, { translateY: STAGE.footLine * scale }];
 
   return (

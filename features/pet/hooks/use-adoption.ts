@@ -32,8 +32,9 @@ export function useAdoption(): Adoption {
   async function send(validName: string): Promise<void> {
     const units = system.regionUnits();
     // The setting is sent even if the phone cannot store it, so the adoption goes ahead.
-    if (isFirstPet && units !== user.units)
+    if (isFirstPet && units !== user.units) {
       await sync.updateSettings({ units }).catch(console.warn);
+    }
     await sync.change((api) => api.adoptPet({ id: petId, name: validName }));
   }
 

@@ -17,7 +17,7 @@ const WEATHERS: Record<WeatherCode, string> = {
   'weather-leaves': 'Leaves are falling.',
 };
 
-export type Scene = {
+type Scene = {
   name: string;
   look: PetLook;
   place: RunMode;

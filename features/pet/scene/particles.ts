@@ -52,7 +52,7 @@ const WEATHERS: Record<WeatherCode, Weather> = {
 };
 
 /** Where a particle is drawn, and which cell of its sheet shows. */
-export type Particle = { x: number; y: number; column: number; row: number };
+type Particle = { x: number; y: number; column: number; row: number };
 
 export function particleCount(code: WeatherCode, bounds: Bounds): number {
   const area = (bounds.right - bounds.left) * (bounds.bottom - bounds.top);

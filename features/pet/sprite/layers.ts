@@ -4,7 +4,8 @@ export type LayerName = `${`pet-${Coat}` | ItemCodeOf<'satchel' | 'flower'>}-${F
 
 /** The images that make up a look, from back to front. They all have one size and origin. */
 export function layersOf({ form, coat, satchel, flower }: PetLook): LayerName[] {
-  return [`pet-${coat}` as const, satchel, flower]
-    .filter((subject) => subject !== undefined)
-    .map((subject) => `${subject}-${form}` as const);
+  const layers: LayerName[] = [`pet-${coat}-${form}`];
+  if (satchel) layers.push(`${satchel}-${form}`);
+  if (flower) layers.push(`${flower}-${form}`);
+  return layers;
 }

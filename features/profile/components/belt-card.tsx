@@ -16,8 +16,8 @@ import { Text } from '@/components/ui/text';
 import { Space } from '@/constants/theme';
 import { useAccount } from '@/features/account/hooks/use-account';
 
-const BELT_SIZE = 64;
-const SMALL_BELT_SIZE = 32;
+const BELT_POINTS = 64;
+const SMALL_BELT_POINTS = 32;
 const MARGINS = 2 * (Space.gutter + Space.lg);
 
 export function BeltCard(): ReactElement {
@@ -32,7 +32,7 @@ export function BeltCard(): ReactElement {
     <Card>
       <View style={styles.belt}>
         <View style={styles.title}>
-          <BeltImage code={belt.code} size={BELT_SIZE} />
+          <BeltImage code={belt.code} size={BELT_POINTS} />
           <View style={styles.words}>
             <Text variant="heading">{belt.name} belt</Text>
             <Text variant="caption" color="textMuted">
@@ -58,7 +58,7 @@ export function BeltCard(): ReactElement {
 
 function AllBelts({ heldIndex }: { heldIndex: number }): ReactElement {
   const roomForEach = (useWindowDimensions().width - MARGINS) / BELTS.length;
-  const size = Math.min(SMALL_BELT_SIZE, Math.floor(roomForEach));
+  const size = Math.min(SMALL_BELT_POINTS, Math.floor(roomForEach));
 
   return (
     <View

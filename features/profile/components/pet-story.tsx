@@ -28,7 +28,7 @@ import { PetPortrait } from '@/features/pet/components/pet-portrait';
 
 import { storyOf } from '../utils/pet-story';
 
-const PORTRAIT_SIZE = 104;
+const PORTRAIT_POINTS = 104;
 
 type PetStoryProps = { pet: Pet; onOpenRun: (runId: string) => void };
 
@@ -39,7 +39,7 @@ export function PetStory({ pet, onOpenRun }: PetStoryProps): ReactElement {
   return (
     <>
       <View style={styles.portrait}>
-        <PetPortrait look={lookOf(pet, ownedItems)} size={PORTRAIT_SIZE} />
+        <PetPortrait look={lookOf(pet, ownedItems)} size={PORTRAIT_POINTS} />
         <View style={styles.facts}>
           <CoatTag coat={pet.coat} />
           <Figure

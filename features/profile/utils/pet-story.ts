@@ -2,14 +2,14 @@ import { FORM_METERS, inStartOrder, type Form, type Pet, type Run } from '@kilop
 
 const LATER_FORMS = [2, 3] as const;
 
-export type FormChapter = {
+type FormChapter = {
   form: Form;
   isReached: boolean;
   /** The run that reached it. A pet keeps a form even when the runs behind it are deleted. */
   run?: Run;
 };
 
-export type PetStory = { runCount: number; firstRun?: Run; forms: FormChapter[] };
+type PetStory = { runCount: number; firstRun?: Run; forms: FormChapter[] };
 
 export function storyOf(pet: Pet, runs: Run[]): PetStory {
   const runsTogether = inStartOrder(runs.filter((run) => run.counted && run.petId === pet.id));

@@ -1,4 +1,4 @@
-export type PrivacyFact = { label: string; description: string };
+type PrivacyFact = { label: string; description: string };
 
 // Keep these in step with backend/src/db/tables and docs/privacy.md.
 

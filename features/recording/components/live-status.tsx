@@ -25,8 +25,9 @@ export function LiveStatus({ live }: { live: LiveRun }): ReactElement {
 }
 
 function StatusTag({ live }: { live: LiveRun }): ReactElement {
-  if (live.pausedBy === 'auto-pause')
+  if (live.pausedBy === 'auto-pause') {
     return <Tag tone="warning" icon={Pause} label="Auto-paused" />;
+  }
   if (live.pausedBy) return <Tag tone="warning" icon={Pause} label="Paused" />;
   if (live.sensor === 'blocked') return <Tag tone="danger" label="Not measuring" />;
   if (live.sensor === 'off') {

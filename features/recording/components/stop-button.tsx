@@ -12,7 +12,7 @@ import Animated, {
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { Motion, Radius, Size, Space } from '@/constants/theme';
+import { MaxTextScale, Motion, Radius, Size, Space } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
 const HOLD_MS = 800;
@@ -60,7 +60,7 @@ export function StopButton({ onStop, onShortTap, style }: StopButtonProps): Reac
       >
         <Animated.View style={[styles.fill, { backgroundColor: colors.danger }, fill]} />
         <Icon icon={Square} color="danger" />
-        <Text variant="button" color="danger" maxFontSizeMultiplier={1.5}>
+        <Text variant="button" color="danger" maxFontSizeMultiplier={MaxTextScale.button}>
           Stop
         </Text>
       </View>
@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: Space.sm,
     borderRadius: Radius.pill,
-    borderWidth: 1,
+    borderWidth: Size.outline,
     overflow: 'hidden',
   },
   fill: { position: 'absolute', top: 0, bottom: 0, left: 0, opacity: 0.25 },

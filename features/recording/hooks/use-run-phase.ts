@@ -1,7 +1,7 @@
 import type { RecorderState } from '../store/recorder-types';
 import { useRecorderState } from './use-recorder';
 
-export type RunPhase = 'loading' | 'idle' | 'live' | 'summary';
+type RunPhase = 'loading' | 'idle' | 'live' | 'summary';
 
 export function useRunPhase(): RunPhase {
   return useRecorderState(phaseOf);

@@ -9,19 +9,19 @@ const LONGEST_UNNOTICED_STANDSTILL_MS = 10_000;
 // Setting off is noticed late, and later still by a phone that reports no speed.
 const NOTICE_DELAY_MS = { withSpeed: 2000, withoutSpeed: 6000 };
 
-export type AutoControl = { control: 'pause' | 'resume'; at: number };
+type AutoControl = { control: 'pause' | 'resume'; at: number };
 
 /** Makes a judge for one run, to be given each batch of fixes once the run has taken it. */
 export function createAutoPause(run: OpenRun): (fixes: Fix[]) => AutoControl | undefined {
   // The run's own track gets a pause's fixes late, so a second one, never resumed, senses motion.
-  const sensor = createTrack(run.header.startedAt);
-  sensor.pause(run.header.startedAt);
+  const motionTrack = createTrack(run.header.startedAt);
+  motionTrack.pause(run.header.startedAt);
   let movedAt = -Infinity;
 
   function judgeRunning(now: number): AutoControl | undefined {
     // Someone who presses Go or Resume while standing wants the clock to run.
     const hasMoved = movedAt > run.progress().status.switchedAt;
-    const isStanding = sensor.motion(now) === 'still' && now - movedAt >= LEAST_STANDSTILL_MS;
+    const isStanding = motionTrack.motion(now) === 'still' && now - movedAt >= LEAST_STANDSTILL_MS;
     if (!hasMoved || !isStanding) return undefined;
 
     const earliest = now - LONGEST_UNNOTICED_STANDSTILL_MS;
@@ -44,8 +44,8 @@ export function createAutoPause(run: OpenRun): (fixes: Fix[]) => AutoControl | u
     if (run.header.startedBy === 'watch') return undefined;
 
     const now = run.now();
-    sensor.addFixes(fixes);
-    if (sensor.motion(now) === 'moving') movedAt = now;
+    motionTrack.addFixes(fixes);
+    if (motionTrack.motion(now) === 'moving') movedAt = now;
 
     const { pausedBy } = run.progress().status;
     if (pausedBy === null) return judgeRunning(now);

@@ -11,7 +11,7 @@ import { replayRun, type RunProgress } from './run-progress';
 const HEARTBEAT_MS = 60_000;
 
 /** Waits for a write and tells the runner if it failed, so that no caller has to. */
-export type WatchWrite = (write: Promise<void>) => Promise<void>;
+export type GuardWrite = (write: Promise<void>) => Promise<void>;
 
 export type Control = 'pause' | 'resume' | 'stop';
 
@@ -38,7 +38,7 @@ export type OpenRun = Pick<RunClock, 'now' | 'place'> & {
 export function openRun(
   device: Pick<Device, 'clock' | 'steps'>,
   { header, entries: storedEntries, buffer }: BufferedRun,
-  watchWrite: WatchWrite,
+  guardWrite: GuardWrite,
 ): OpenRun {
   const entries: RunEntry[] = [];
   for (const entry of storedEntries) insertEntry(entries, entry);
@@ -58,7 +58,7 @@ export function openRun(
       if (isLate) progress = replayRun({ header, entries });
       else progress.apply(entry);
     }
-    return watchWrite(buffer.append(added));
+    return guardWrite(buffer.append(added));
   }
 
   function clockEntry(): RunEntry {

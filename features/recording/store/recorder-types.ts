@@ -14,7 +14,7 @@ export type CommandOrigin = 'runner' | 'watch' | 'auto-pause' | 'recovery';
 export type CommandOptions = { at?: number; by?: CommandOrigin };
 
 export type RunCommand = {
-  type: 'start' | 'pause' | 'resume' | 'stop' | 'discard';
+  type: 'start' | 'pause' | 'resume' | 'stop';
   run: RunIdentity;
   at: number;
   by: CommandOrigin;

@@ -40,13 +40,13 @@ export function createRecorder({ device, sync, account }: RecorderParts): Record
     isStorageFailing: false,
   }));
   const preferences = createRecordingPreferences(device.storage);
-  const keeper = createRunKeeper(device, sync, watchWrite);
+  const keeper = createRunKeeper(device, sync, guardWrite);
   const commands = new Mutex();
   const commandListeners: ((command: RunCommand) => void)[] = [];
   let session: RunSession | undefined;
   let finishedRun: OpenRun | undefined;
 
-  async function watchWrite(write: Promise<void>): Promise<void> {
+  async function guardWrite(write: Promise<void>): Promise<void> {
     const [{ status }] = await Promise.allSettled([write]);
     store.setState({ isStorageFailing: status === 'rejected' });
   }
@@ -144,12 +144,10 @@ export function createRecorder({ device, sync, account }: RecorderParts): Record
 
   async function discard(): Promise<void> {
     if (!finishedRun) return;
-    const run = finishedRun;
     // The deletion is queued at once, so the upload that leaving releases never goes out.
-    const discarded = keeper.discard(run);
-    leaveSummary(run);
+    const discarded = keeper.discard(finishedRun);
+    leaveSummary(finishedRun);
     await discarded;
-    onCommand({ type: 'discard', run: identityOf(run.header), at: run.now(), by: 'runner' });
   }
 
   function leaveSummary(run: OpenRun): void {

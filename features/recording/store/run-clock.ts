@@ -14,6 +14,7 @@ export type RunClock = {
 };
 
 export function createRunClock(clock: Clock, startedAt: number, entries: RunEntry[]): RunClock {
+  // Every lead that this clock has had over the wall clock, oldest first.
   const leads = [0];
   for (const entry of entries) {
     if (entry.type === 'clock' && entry.aheadMs > aheadMs()) leads.push(entry.aheadMs);

@@ -2,7 +2,7 @@ import type { Device } from '@/device/types';
 import type { AccountView } from '@/features/account/store/account-view';
 import type { Sync } from '@/features/sync/store/sync';
 
-import { openRun, type OpenRun, type WatchWrite } from './open-run';
+import { openRun, type OpenRun, type GuardWrite } from './open-run';
 import type { RunIdentity } from './recorder-types';
 import { recoverRun } from './recover-run';
 import { createRunBuffer, readBufferedRuns } from './run-buffer';
@@ -12,9 +12,9 @@ export type RunPlan = RunIdentity & Pick<RunHeader, 'startedBy' | 'usesSensors'>
 
 /**
  * Sees that a run is always in the buffer, the upload queue or both. Nothing here rejects:
- * `watchWrite` hears how storage is doing, and the run goes on in memory.
+ * `guardWrite` hears how storage is doing, and the run goes on in memory.
  */
-export type RunKeeper = {
+type RunKeeper = {
   create(plan: RunPlan, view: AccountView): OpenRun;
   /** Resolves to the run that was in progress when the app last ended, if there was one. */
   reopen(view: AccountView): Promise<OpenRun | undefined>;
@@ -26,7 +26,7 @@ export type RunKeeper = {
 export function createRunKeeper(
   device: Device,
   sync: Pick<Sync, 'saveRecording' | 'deleteRun'>,
-  watchWrite: WatchWrite,
+  guardWrite: GuardWrite,
 ): RunKeeper {
   function create(plan: RunPlan, view: AccountView): OpenRun {
     const pet = view.pets.find(({ id }) => id === plan.petId) ?? view.activePet;
@@ -39,7 +39,7 @@ export function createRunKeeper(
       utcOffsetMinutes: device.clock.utcOffsetMinutes(plan.startedAt),
     };
     const buffer = createRunBuffer(device.storage, header);
-    return openRun(device, { header, entries: [], buffer }, watchWrite);
+    return openRun(device, { header, entries: [], buffer }, guardWrite);
   }
 
   async function queueAndErase(run: OpenRun): Promise<void> {
@@ -51,17 +51,17 @@ export function createRunKeeper(
   }
 
   function handOver(run: OpenRun): Promise<void> {
-    return watchWrite(queueAndErase(run));
+    return guardWrite(queueAndErase(run));
   }
 
   function discard(run: OpenRun): Promise<void> {
-    return watchWrite(sync.deleteRun(run.header.runId).finally(run.erase));
+    return guardWrite(sync.deleteRun(run.header.runId).finally(run.erase));
   }
 
   async function readRuns(userId: string): Promise<OpenRun[]> {
     try {
       const buffered = await readBufferedRuns(device.storage, userId);
-      return buffered.map((run) => openRun(device, run, watchWrite));
+      return buffered.map((run) => openRun(device, run, guardWrite));
     } catch (error) {
       console.warn('The run buffer was unreadable, and is left for the next launch.', error);
       return [];

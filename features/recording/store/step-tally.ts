@@ -7,7 +7,7 @@ const PACE_WINDOW_MS = 15_000;
 const STANDING_AFTER_MS = 12_000;
 const SLOWEST_SECONDS_PER_KM = 30 * 60;
 
-export type StepTally = {
+type StepTally = {
   /** Steps that come during a pause are left out. */
   add(t: number, newSteps: number): void;
   pause(): void;

@@ -17,7 +17,7 @@ import { RunsOverview } from '../components/runs-overview';
 import { runMonths } from '../utils/run-months';
 
 const MOUNTED_SCREENFULS = 9;
-const PORTRAIT_SIZE = 168;
+const PORTRAIT_POINTS = 168;
 
 export function RunsScreen({ onRefresh }: { onRefresh: () => Promise<void> }): ReactElement {
   const { runs, user } = useAccount();
@@ -56,7 +56,7 @@ function NoRuns(): ReactElement {
 
   return (
     <EmptyState
-      picture={<PetPortrait look={lookOf(pet, ownedItems)} size={PORTRAIT_SIZE} />}
+      picture={<PetPortrait look={lookOf(pet, ownedItems)} size={PORTRAIT_POINTS} />}
       title="No runs yet."
       message={`${pet.name} is ready when you are.`}
     >

@@ -8,7 +8,7 @@ import {
   type Units,
 } from '@kilopaw/rules';
 
-export type PersonalBest = { name: string; figure: string; runId: string };
+type PersonalBest = { name: string; figure: string; runId: string };
 
 /** The bests that the counted runs have set so far. The run that set one first keeps it. */
 export function personalBests(runs: Run[], units: Units): PersonalBest[] {

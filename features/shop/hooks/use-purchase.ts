@@ -10,8 +10,6 @@ import { useDevice } from '@/hooks/use-services';
 import { describeShortfall } from '../utils/shortfall';
 import { findOwned } from '../utils/wardrobe';
 
-const LOW_BALANCE_STATUS = 422;
-
 type Purchase = {
   buy: () => void;
   isBuying: boolean;
@@ -40,7 +38,7 @@ export function usePurchase(code: ItemCode, pet: Pet, onBought: () => void): Pur
     const shortfall = describeShortfall(code, account);
     if (shortfall) return `Not enough gems yet. ${shortfall}.`;
     // The server's word holds until the lower balance reaches this phone.
-    const isRefused = error instanceof ApiError && error.status === LOW_BALANCE_STATUS;
+    const isRefused = error instanceof ApiError && error.code === 'not-enough-gems';
     return isRefused ? 'Not enough gems yet.' : null;
   }
 

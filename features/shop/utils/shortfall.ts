@@ -6,7 +6,7 @@ import {
   type User,
 } from '@kilopaw/rules';
 
-export type Wallet = { user: Pick<User, 'gems' | 'gemsOwed' | 'units'>; settledGems: number };
+type Wallet = { user: Pick<User, 'gems' | 'gemsOwed' | 'units'>; settledGems: number };
 
 /** What stands between the runner's gems and the item, or null if they can pay for it now. */
 export function describeShortfall(code: ItemCode, { user, settledGems }: Wallet): string | null {

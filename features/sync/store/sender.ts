@@ -5,9 +5,12 @@ import type { Queue } from './queue';
 
 const ALREADY_STORED = 409;
 const DELETED = 410;
-const WORTH_REPEATING = [401, 408, 429];
+const UNAUTHORIZED = 401;
+const TIMED_OUT = 408;
+const RATE_LIMITED = 429;
+const WORTH_REPEATING = [UNAUTHORIZED, TIMED_OUT, RATE_LIMITED];
 
-export type Sender = {
+type Sender = {
   /** Changes that the server has taken. They stay queued until a fetched account shows them. */
   deliveredIds: Set<string>;
   /** Sends what is waiting, oldest first. Throws if any of it should be tried again later. */
@@ -113,5 +116,5 @@ function isFinalReply(error: unknown): error is ApiError {
 /** A time-out or a 500 can be one run's own trouble, so the runs behind it still get their turn. */
 export function affectsEveryRequest(error: unknown): boolean {
   if (!(error instanceof ApiError)) return false;
-  return error.code === 'offline' || error.status === 401 || error.status === 429;
+  return error.code === 'offline' || error.status === UNAUTHORIZED || error.status === RATE_LIMITED;
 }

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { runStateSchema, type RunState } from './run-state';
 
-export const PROTOCOL_VERSION = 1;
+const PROTOCOL_VERSION = 1;
 
 export type Runner = {
   ownerId: string;
@@ -78,7 +78,7 @@ const watchMessageSchema = z.discriminatedUnion('type', [liveSchema, recordingSc
 export type LiveMessage = z.infer<typeof liveSchema>;
 export type RecordingMessage = z.infer<typeof recordingSchema>;
 export type WatchMessage = LiveMessage | RecordingMessage;
-export type UnreadableMessage = { type: 'newer' } | { type: 'malformed' };
+type UnreadableMessage = { type: 'newer' } | { type: 'malformed' };
 
 export function writeMessage(message: PhoneMessage | WatchMessage, sentAt: number): string {
   return JSON.stringify({ version: PROTOCOL_VERSION, sentAt: Math.round(sentAt), ...message });

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 const CROSSED_START_MS = 120_000;
 
-export const idSchema = z.guid().toLowerCase();
+const idSchema = z.guid().toLowerCase();
 
 export const runStateSchema = z.object({
   runId: idSchema,

@@ -11,7 +11,7 @@ import type { InboxProblem, WatchStore } from './watch-state';
 
 const RUN_IDS_PER_RECEIPT = 100;
 
-export type RecordingInbox = {
+type RecordingInbox = {
   /** Moves every recording that has arrived into its owner's upload queue. */
   collect(): Promise<void>;
 };

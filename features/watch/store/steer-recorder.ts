@@ -40,8 +40,8 @@ export async function keepUpWithWatch(
     return steerRecorder(recorder, run);
   }
 
-  const hasRunOnAlone = live.pausedBy === 'recovery' && run.status === 'running';
-  if (live.runId === run.runId && hasRunOnAlone) return recorder.resume({ by: 'watch' });
+  const hasWatchRunOnAlone = live.pausedBy === 'recovery' && run.status === 'running';
+  if (live.runId === run.runId && hasWatchRunOnAlone) return recorder.resume({ by: 'watch' });
 
   // A repeated state is not a command: it must not end the phone's own auto-pause.
   if (!known || !isSameState(known, run)) return steerRecorder(recorder, run);

@@ -46,7 +46,7 @@ export function createWatch({ device, sync, account, recorder }: Dependencies): 
 
   async function forward({ type, run, at, by }: RunCommand): Promise<void> {
     // An auto-pause stays on the phone, which may have been left at home.
-    if (by !== 'runner' || type === 'discard') return;
+    if (by !== 'runner') return;
     if (type !== 'start') return mirror.tellOfCommand(run.runId, STATUS_AFTER[type], at);
     if (!store.getState().joinsPhoneRuns) return;
 
