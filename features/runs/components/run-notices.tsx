@@ -8,6 +8,9 @@ import { useUnits } from '@/features/account/hooks/use-account';
 import type { RunView } from '@/features/account/store/account-view';
 import { useSync } from '@/features/sync/hooks/use-sync';
 
+const REFUSAL_ADVICE =
+  'The server would not take this run. Retry later, or delete the run if it is wrong.';
+
 // Each renders nothing for a run that it does not apply to.
 
 export function UncountedNotice({ run }: { run: RunView }): ReactElement | null {
@@ -34,7 +37,11 @@ export function SyncFailureNotice({ run }: { run: RunView }): ReactElement | nul
   const sync = useSync();
   if (!run.failure) return null;
   return (
-    <Notice tone="danger" title="Kept on this phone, but not synced" message={run.failure}>
+    <Notice
+      tone="danger"
+      title="Kept on this phone, but not synced"
+      message={`${REFUSAL_ADVICE}\nIts reason: “${run.failure}”`}
+    >
       <Button
         compact
         variant="secondary"

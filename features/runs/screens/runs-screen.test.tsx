@@ -16,6 +16,10 @@ function row(name: string | RegExp) {
   return screen.getByRole('button', { name });
 }
 
+function pullDown() {
+  return meanwhile(screen.getByTestId('run-list').props.refreshControl.props.onRefresh);
+}
+
 it('says so when there are no runs', async () => {
   await openRuns([]);
 
@@ -80,10 +84,16 @@ describe('a run that the server refuses', () => {
     return phone;
   }
 
-  it('shows the reason', async () => {
+  it('says what happened and what to do', async () => {
     await openWithRefusedRun();
 
-    expect(screen.getByText('That date is too far ahead.')).toBeOnTheScreen();
+    expect(screen.getByText(/^The server would not take this run\. Retry later/)).toBeOnTheScreen();
+  });
+
+  it('quotes the server’s reason', async () => {
+    await openWithRefusedRun();
+
+    expect(screen.getByText(/Its reason: “That date is too far ahead\.”$/)).toBeOnTheScreen();
   });
 
   it('syncs on Retry', async () => {
@@ -100,9 +110,19 @@ it('fetches another phone’s run when pulled down', async () => {
   const phone = await openRuns([]);
   phone.server.accountOf(RUNNER).putRun(anId(), aRecording());
 
-  await meanwhile(screen.getByTestId('run-list').props.refreshControl.props.onRefresh);
+  await pullDown();
 
   expect(row(/^Morning run/)).toBeOnTheScreen();
+});
+
+it('imports a new workout when pulled down', async () => {
+  const phone = await openRuns([]);
+  await meanwhile(phone.services.healthImport.turnOn);
+  phone.standIns.health.addWorkout();
+
+  await pullDown();
+
+  expect(row(/Garmin Connect, Synced$/)).toBeOnTheScreen();
 });
 
 it('lets a screen reader step back through the weeks', async () => {
