@@ -57,6 +57,7 @@ test('long names, an uncounted run and no connection', async ({ page, runner }) 
   const dropRequest = await holdRequests(page, `**/runs/${runId}`);
   await runner.press(/^Along the whole canal/);
   await capture(page, 'run-loading');
+  await capture(page, 'run-slow', runner.text('Still loading the route'));
 
   await dropRequest();
   await expect(runner.button('Retry')).toBeVisible();

@@ -1,4 +1,3 @@
-import { ApiError } from '@kilopaw/api-client';
 import { useNavigation } from '@react-navigation/native';
 import Download from 'lucide-react-native/icons/download';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -11,6 +10,7 @@ import { Notice } from '@/components/ui/notice';
 import { Row } from '@/components/ui/row';
 import { Section } from '@/components/ui/section';
 import { Size } from '@/constants/theme';
+import { describeShareFailure } from '@/features/runs/utils/share-failure';
 
 import { useExportAccount } from '../hooks/use-export-account';
 
@@ -46,11 +46,7 @@ export function DataSection(): ReactElement {
         <Notice
           tone="danger"
           title="The export did not finish"
-          message={
-            error instanceof ApiError
-              ? error.message
-              : 'This phone could not save or share the file. Try again.'
-          }
+          message={describeShareFailure(error)}
         />
       )}
     </Section>

@@ -13,6 +13,7 @@ import type { RunView } from '@/features/account/store/account-view';
 
 import { useRunRoute } from '../hooks/use-run-route';
 import { useShareGpx } from '../hooks/use-share-gpx';
+import { describeShareFailure } from '../utils/share-failure';
 import { trimEnds } from '../utils/trim-ends';
 import { DeleteSheet } from './delete-sheet';
 import { TrimSheet } from './trim-sheet';
@@ -31,7 +32,9 @@ export function OwnRunActions({ run, onDelete }: OwnRunActionsProps): ReactEleme
 
   return (
     <>
-      {share.error && <Notice tone="danger" title="Not shared" message={share.error.message} />}
+      {share.error && (
+        <Notice tone="danger" title="Not shared" message={describeShareFailure(share.error)} />
+      )}
       <Card>
         {run.hasRoute && (
           <Row

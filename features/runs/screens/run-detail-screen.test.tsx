@@ -111,6 +111,26 @@ describe('the route', () => {
     expect(await screen.findByLabelText('Route')).toBeOnTheScreen();
   });
 
+  async function waitForSlowServer(seconds: number) {
+    const phone = await phoneWith([OUTDOOR]);
+    phone.server.switches.delayMs = 10_000;
+    await openTheRun();
+    await meanwhile(() => jest.advanceTimersByTime(seconds * 1000));
+  }
+
+  it('only spins at first', async () => {
+    await waitForSlowServer(4);
+
+    expect(screen.getByLabelText('Loading the route')).toBeOnTheScreen();
+    expect(screen.queryByText('Still loading the route')).toBeNull();
+  });
+
+  it('says that it is still loading after five seconds', async () => {
+    await waitForSlowServer(5);
+
+    expect(screen.getByText('Still loading the route')).toBeOnTheScreen();
+  });
+
   it('of a pending run shows offline', async () => {
     await openPendingDetail();
 
@@ -285,6 +305,15 @@ describe('sharing as GPX', () => {
     expect(phone.standIns.sharing.shared).toMatchObject([
       { name: 'kilopaw-2026-05-04-0700.gpx', mimeType: 'application/gpx+xml' },
     ]);
+  });
+
+  it('says in plain words when the phone could not share the file', async () => {
+    const phone = await openDetail(OUTDOOR);
+    jest.spyOn(phone.standIns.sharing, 'share').mockRejectedValue(new Error('ENOSPC'));
+
+    await press('Share as GPX');
+
+    expect(await screen.findByText(/could not save or share the file/)).toBeOnTheScreen();
   });
 
   it('says when the file could not be fetched', async () => {
