@@ -7,10 +7,10 @@ async function dropConnectionWhile500RunsRestore() {
   const runs = Array.from({ length: 500 }, (_, day) =>
     aRun({ startedAt: new Date(Date.UTC(2025, 0, day, 7)).toISOString() }),
   );
-  const { server } = await renderApp({ signedIn: false, account: { runs } });
-  server.switches.loseRepliesTo = 'GET /me';
+  const phone = await renderApp({ signedIn: false, account: { runs } });
+  phone.server.switches.loseRepliesTo = 'GET /me';
   await press('Sign in');
-  return server;
+  return phone;
 }
 
 describe('a restore whose connection drops', () => {
@@ -21,8 +21,17 @@ describe('a restore whose connection drops', () => {
     expect(screen.queryByRole('button', { name: 'Adopt' })).toBeNull();
   });
 
+  it('says so when signing out fails too', async () => {
+    const { standIns } = await dropConnectionWhile500RunsRestore();
+    jest.spyOn(standIns.tokenStore, 'clear').mockRejectedValue(new Error('Locked'));
+
+    await press('Sign out');
+
+    expect(screen.getByText(/could not sign you out/)).toBeOnTheScreen();
+  });
+
   it('brings everything back on Retry', async () => {
-    const server = await dropConnectionWhile500RunsRestore();
+    const { server } = await dropConnectionWhile500RunsRestore();
     server.switches.loseRepliesTo = null;
 
     await press('Retry');

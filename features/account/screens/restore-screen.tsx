@@ -5,8 +5,9 @@ import { ActivityIndicator } from 'react-native-paper';
 
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
+import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
-import { useAuth } from '@/features/auth/hooks/use-auth';
+import { useSignOut } from '@/features/auth/hooks/use-sign-out';
 import { useSync } from '@/features/sync/hooks/use-sync';
 import { useSyncStatus } from '@/features/sync/hooks/use-sync-status';
 
@@ -14,7 +15,7 @@ import { useSyncStatus } from '@/features/sync/hooks/use-sync-status';
 export function RestoreScreen(): ReactElement {
   const { problem } = useSyncStatus();
   const retry = useMutation({ mutationFn: useSync().refresh });
-  const signOut = useMutation({ mutationFn: useAuth().signOut });
+  const signOut = useSignOut();
 
   if (!problem) {
     return (
@@ -31,12 +32,13 @@ export function RestoreScreen(): ReactElement {
     <Screen
       footer={
         <>
+          {signOut.failure !== undefined && <Notice tone="danger" message={signOut.failure} />}
           <Button label="Retry" loading={retry.isPending} onPress={() => retry.mutate()} />
           <Button
             label="Sign out"
             variant="quiet"
             loading={signOut.isPending}
-            onPress={() => signOut.mutate()}
+            onPress={signOut.start}
           />
         </>
       }

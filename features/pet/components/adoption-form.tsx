@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
@@ -8,7 +7,7 @@ import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { TextField } from '@/components/ui/text-field';
-import { useAuth } from '@/features/auth/hooks/use-auth';
+import { useSignOut } from '@/features/auth/hooks/use-sign-out';
 import { useSyncStatus } from '@/features/sync/hooks/use-sync-status';
 
 import type { Adoption } from '../hooks/use-adoption';
@@ -62,7 +61,7 @@ export function AdoptionForm({ adoption, onBack }: AdoptionFormProps): ReactElem
 }
 
 function FirstPetHeader(): ReactElement {
-  const signOut = useMutation({ mutationFn: useAuth().signOut });
+  const signOut = useSignOut();
 
   return (
     <>
@@ -75,13 +74,11 @@ function FirstPetHeader(): ReactElement {
             variant="quiet"
             compact
             loading={signOut.isPending}
-            onPress={() => signOut.mutate()}
+            onPress={signOut.start}
           />
         }
       />
-      {signOut.isError && (
-        <Notice tone="danger" message="This phone could not sign you out. Try again." />
-      )}
+      {signOut.failure !== undefined && <Notice tone="danger" message={signOut.failure} />}
     </>
   );
 }

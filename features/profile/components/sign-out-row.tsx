@@ -1,24 +1,22 @@
 import { formatCountOf } from '@kilopaw/rules';
-import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { Notice } from '@/components/ui/notice';
 import { Row } from '@/components/ui/row';
 import { useAccount } from '@/features/account/hooks/use-account';
-import { useAuth } from '@/features/auth/hooks/use-auth';
+import { useSignOut } from '@/features/auth/hooks/use-sign-out';
 import { useSyncStatus } from '@/features/sync/hooks/use-sync-status';
 
 export function SignOutRow(): ReactElement {
-  const auth = useAuth();
   const { user } = useAccount();
   const { unsyncedRunCount } = useSyncStatus();
   const [isAsking, setIsAsking] = useState(false);
-  const signOut = useMutation({ mutationFn: () => auth.signOut() });
+  const signOut = useSignOut();
   const isAllSynced = unsyncedRunCount === 0;
 
   function ask(): void {
-    signOut.reset();
+    signOut.clearFailure();
     setIsAsking(true);
   }
 
@@ -36,8 +34,8 @@ export function SignOutRow(): ReactElement {
         confirmLabel={isAllSynced ? 'Sign out now' : 'Sign out anyway'}
         cancelLabel="Stay signed in"
         loading={signOut.isPending}
-        error={signOut.isError ? 'This phone could not sign you out. Try again.' : undefined}
-        onConfirm={() => signOut.mutate()}
+        error={signOut.failure}
+        onConfirm={signOut.start}
         onClose={() => setIsAsking(false)}
       >
         {!isAllSynced && (
