@@ -9,7 +9,7 @@ import { Screen } from '@/components/ui/screen';
 /** Without it, an error in a screen would end the process and the recording with it. */
 export function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
   return (
-    <Screen footer={<Button label="Try again" onPress={resetErrorBoundary} />}>
+    <Screen footer={<Button label="Retry" onPress={resetErrorBoundary} />}>
       <EmptyState
         icon={CircleAlert}
         title="This screen tripped"

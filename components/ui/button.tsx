@@ -75,7 +75,8 @@ export function Button({
 }
 
 const styles = StyleSheet.create({
-  pill: { borderRadius: Radius.pill },
-  content: { minHeight: Size.button, paddingHorizontal: Space.xs },
+  // Paper gives a border only to the outlined variant, which would make that one taller.
+  pill: { borderRadius: Radius.pill, borderWidth: Size.outline },
+  content: { minHeight: Size.button - 2 * Size.outline, paddingHorizontal: Space.xs },
   compactContent: { minHeight: Size.target },
 });

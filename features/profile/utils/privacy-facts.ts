@@ -51,7 +51,8 @@ export const ON_THE_PHONE: PrivacyFact[] = [
   },
   {
     label: 'Never sent to the server',
-    description: 'Your theme, spoken cues, auto-pause, and when imports were last checked.',
+    description:
+      'Your theme, spoken cues, auto-pause, whether your watch joins phone runs, and when imports were last checked.',
   },
   {
     label: 'Shared with your watch',
