@@ -30,15 +30,9 @@ export default async function startPreview() {
 
 async function buildAndServeApp() {
   const root = mkdtempSync(path.join(tmpdir(), 'kilopaw-preview-'));
-  const command = [
-    'node_modules/expo/bin/cli',
-    'export',
-    'dev',
-    '--platform',
-    'web',
-    '--no-minify',
-  ];
-  execFileSync(process.execPath, [...command, '--output-dir', root], {
+  const command = ['export', '--platform', 'web', '--no-minify', '--output-dir', root];
+  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...command], {
+    cwd: 'dev',
     env: { ...process.env, CI: '1', EXPO_OFFLINE: '1' },
     encoding: 'utf8',
   });
@@ -46,7 +40,7 @@ async function buildAndServeApp() {
 
   const server = Fastify({ forceCloseConnections: true }).register(fastifyStatic, { root });
   return {
-    url: await server.listen({ host: '127.0.0.1' }),
+    url: await server.listen({ host: '127.0.0.1', port: 0 }),
     close: () => server.close().finally(() => rmSync(root, { recursive: true })),
   };
 }
