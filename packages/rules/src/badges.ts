@@ -20,7 +20,7 @@ export type Milestones = {
   isWithLaterPet: boolean;
 };
 
-export type BadgeRule = {
+type BadgeRule = {
   name: string;
   requirement: (units: Units) => string;
   isMet: (milestones: Milestones) => boolean;

@@ -13,7 +13,7 @@ export const BELTS = [
 export type Belt = (typeof BELTS)[number];
 export type BeltCode = Belt['code'];
 
-export type BeltProgress = {
+type BeltProgress = {
   belt: Belt;
   /** The way from this belt to the next, from 0 to 1. */
   fraction: number;

@@ -35,7 +35,7 @@ export const COATS: Record<Coat, { name: string; tier: Tier }> = {
 };
 
 /** Returns a whole number from 0 up to, but not including, `limit`. */
-export type RandomInt = (limit: number) => number;
+type RandomInt = (limit: number) => number;
 
 export function rollCoat(randomInt: RandomInt): Coat {
   const tier = rollTier(randomInt);

@@ -3,7 +3,7 @@ import type { UncountedReason } from './types';
 import type { Units } from './units';
 
 export const MIN_COUNTED_METERS = 200;
-export const MIN_COUNTED_SECONDS = 60;
+const MIN_COUNTED_SECONDS = 60;
 export const MAX_METERS_PER_SECOND = 12;
 
 type Effort = { meters: number; activeSeconds: number };

@@ -6,7 +6,7 @@ export const FINAL_FORM = 3;
 export const FORM_NAMES: Record<Form, string> = { 1: 'Cub', 2: 'Youngster', 3: 'Runner' };
 export const FORM_METERS: Record<Form, number> = { 1: 0, 2: 50_000, 3: 200_000 };
 
-export type Growth = {
+type Growth = {
   /** How full the bar is within the current stage, from 0 to 1. */
   fraction: number;
   /** Missing once the pet is fully grown. */

@@ -5,8 +5,8 @@ import { MAX_STRIDE_METERS, MIN_STRIDE_METERS } from './stride';
 
 // What a runner types is checked by these schemas twice: in the form and on the server.
 
-export const MAX_PET_NAME_CHARACTERS = 20;
-export const MAX_RUN_TITLE_CHARACTERS = 80;
+const MAX_PET_NAME_CHARACTERS = 20;
+const MAX_RUN_TITLE_CHARACTERS = 80;
 
 // The longest emoji takes 15 code units, but accents can be piled on one letter without end.
 const MAX_CODE_UNITS_PER_CHARACTER = 16;

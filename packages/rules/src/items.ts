@@ -15,7 +15,7 @@ export type ItemKind = (typeof ITEM_KINDS)[number];
 export type ItemCode = (typeof ITEM_CODES)[number];
 export type ItemCodeOf<Kind extends ItemKind> = Extract<ItemCode, `${Kind}-${string}`>;
 
-export const ITEM_PRICES: Record<ItemKind, number> = { flower: 300, satchel: 500, weather: 800 };
+const ITEM_PRICES: Record<ItemKind, number> = { flower: 300, satchel: 500, weather: 800 };
 
 export const ITEMS: Record<ItemCode, { kind: ItemKind; name: string }> = {
   'flower-daisy': { kind: 'flower', name: 'Daisy' },

@@ -6,7 +6,7 @@ const DAY_MS = 86_400_000;
 
 export type RunStart = { startedAt: string; utcOffsetMinutes: number };
 
-export type LocalStart = {
+type LocalStart = {
   /** Days since 1 January 1970, so that consecutive days differ by one. */
   dayNumber: number;
   year: number;

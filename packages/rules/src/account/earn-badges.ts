@@ -4,6 +4,7 @@ import type { Badge } from '../types';
 import type { JudgedRun } from './judge-runs';
 
 const SUNDAY = 0;
+const DAYS_IN_A_WEEK = 7;
 
 /** Gives each badge to the first counted run, in start order, that meets its requirement. */
 export function earnBadges(countedRuns: JudgedRun[], firstPetId: string | undefined): Badge[] {
@@ -75,7 +76,7 @@ function addMeters<Key>(totals: Map<Key, number>, key: Key, meters: number): num
 function daysInARowAround(day: number, runDays: Set<number>): number {
   let first = day;
   let last = day;
-  while (last - first < 6 && runDays.has(first - 1)) first -= 1;
-  while (last - first < 6 && runDays.has(last + 1)) last += 1;
+  while (last - first + 1 < DAYS_IN_A_WEEK && runDays.has(first - 1)) first -= 1;
+  while (last - first + 1 < DAYS_IN_A_WEEK && runDays.has(last + 1)) last += 1;
   return last - first + 1;
 }

@@ -5,7 +5,7 @@ export type Position = { lat: number; lng: number };
 const EARTH_RADIUS_METERS = 6_371_008.8;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 const METERS_PER_DEGREE = EARTH_RADIUS_METERS * RADIANS_PER_DEGREE;
-const STORED_STEPS_PER_DEGREE = 1e6;
+const ROUNDING_STEPS_PER_DEGREE = 1e6;
 
 /** The great-circle distance, by the haversine formula. */
 export function metersBetween(a: Position, b: Position): number {
@@ -45,11 +45,11 @@ export function stretchesOf(route: RoutePoint[]): RoutePoint[][] {
   return stretches;
 }
 
-/** Rounds as the server stores a point, so that the phone and the server measure the same line. */
+/** The server stores a point so rounded exactly, so it measures the same line as the phone. */
 export function roundFix(fix: Fix): Fix {
   return {
-    lat: Math.round(fix.lat * STORED_STEPS_PER_DEGREE) / STORED_STEPS_PER_DEGREE,
-    lng: Math.round(fix.lng * STORED_STEPS_PER_DEGREE) / STORED_STEPS_PER_DEGREE,
+    lat: Math.round(fix.lat * ROUNDING_STEPS_PER_DEGREE) / ROUNDING_STEPS_PER_DEGREE,
+    lng: Math.round(fix.lng * ROUNDING_STEPS_PER_DEGREE) / ROUNDING_STEPS_PER_DEGREE,
     t: Math.round(fix.t),
     acc: Math.max(1, Math.round(fix.acc)),
     speed: fix.speed,

@@ -1,4 +1,4 @@
-export { BESTS, bestSecondsOf } from './bests';
+export { BESTS } from './bests';
 export { cleanFixes, type CleanedRun, type RawRun } from './clean-fixes';
 export {
   metersBetween,
@@ -6,11 +6,12 @@ export {
   offsetFrom,
   routeMeters,
   stretchesOf,
+  type Offset,
   type Position,
 } from './geometry';
 export { WEAK_ACCURACY_METERS, type Motion } from './motion';
 export { factsOfRecording } from './recording-facts';
 export { fastestSplit, splitsOf, type Split } from './splits';
 export { marksAlong, type RunTotals } from './timeline';
-export { createTrack, type Track } from './track';
+export { createTrack } from './track';
 export { trimRecording } from './trim';

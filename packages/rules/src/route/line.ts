@@ -1,9 +1,9 @@
 import type { RoutePoint } from '../types';
 import { cornersOf } from './corners';
 import { metersBetween, routeMeters, secondsBetween } from './geometry';
+import { straightMeters, wobbleMeters, worstErrorMeters } from './noise';
 import type { Reading } from './readings';
 import { reportsMoving } from './speeds';
-import { straightMeters, wobbleMeters, worstErrorMeters } from './steps';
 
 /** A fix that is this many times as accurate as the first shows that the receiver was warming up. */
 const WARM_UP_RATIO = 1.5;
@@ -17,7 +17,7 @@ type Vertex = { point: RoutePoint; meters: number };
 /** A straight piece of the line, with the readings that have come since its start. */
 type Step = { from: Vertex; readings: Reading[] };
 
-export type Line = {
+type Line = {
   add(reading: Reading): void;
   /** Removes the points after a moment. */
   takeBackTo(t: number): void;

@@ -1,7 +1,7 @@
 import { secondsBetween } from './geometry';
+import { isStandingStill } from './noise';
 import type { Reading } from './readings';
 import { MIN_MOVING_SPEED, reportedSpeed, reportsMoving } from './speeds';
-import { isStandingStill } from './steps';
 
 export type Motion = 'moving' | 'still' | 'unknown';
 
@@ -11,7 +11,7 @@ const STILL_AFTER_SECONDS = 3;
 /** In metres a second. Positions that move this fast overrule a speed that has stuck at 0. */
 const SLOW_RUN_SPEED = 2;
 
-export type MotionSensor = {
+type MotionSensor = {
   add(reading: Reading): void;
   motion(now: number): Motion;
   /** In metres a second, and 0 unless the runner is moving. */

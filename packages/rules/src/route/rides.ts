@@ -18,7 +18,7 @@ const LONGEST_SLOW_START_SECONDS = 300;
 /** A time, and the length of all hops up to it. */
 type Moment = { t: number; meters: number };
 
-export type RideDetector = {
+type RideDetector = {
   add(point: Fix): void;
   /** Leaves the way to the next point out, as after a pause. */
   skipAhead(): void;

@@ -1,6 +1,4 @@
 import { metersBetween, routeMeters, secondsBetween } from './geometry';
-import type { Reading } from './readings';
-import { reportsMoving, reportsStanding } from './speeds';
 import {
   isClearlyMoving,
   isFlawless,
@@ -8,7 +6,9 @@ import {
   straightMeters,
   wobbleMeters,
   worstErrorMeters,
-} from './steps';
+} from './noise';
+import type { Reading } from './readings';
+import { reportsMoving, reportsStanding } from './speeds';
 
 /** A standing phone reports a speed for a moment now and then. */
 const LONGEST_BLIP_SECONDS = 3;
@@ -23,7 +23,7 @@ const FURTHEST_DRIFT = {
 /** Drift does not keep moving for this long. */
 const LONGEST_DRIFT = { seconds: 60, fixes: 10, movingShare: 0.7 };
 
-export type StandingGate = {
+type StandingGate = {
   /** Gives the readings that may now join the route: none, this one, or several held back. */
   pass(reading: Reading): Reading[];
   /** Forgets the readings held after a moment. */

@@ -1,11 +1,8 @@
-import { measure, percentOff, repeat } from '../testing/measure-fixes';
+import { measure, percentOff, repeat, SEEDS, SPEED_READINGS } from '../testing/measure-fixes';
 import { fixesAlong, moving, ROUTE_STARTED_AT, standing } from '../testing/routes';
 import type { Fix } from '../types';
 import { cleanFixes } from './clean-fixes';
 import { moveBy, roundFix, routeMeters } from './geometry';
-
-const SPEED_READINGS = ['true', 'none', 'zero'] as const;
-const SEEDS = [1, 2, 3, 4, 5];
 
 function shifted(fix: Fix, eastMeters: number): Fix {
   return { ...fix, ...moveBy(fix, { eastMeters, northMeters: 0 }) };

@@ -1,4 +1,4 @@
-import { measure, percentOff, repeat } from '../testing/measure-fixes';
+import { measure, percentOff, repeat, SPEED_READINGS } from '../testing/measure-fixes';
 import { fixesAlong, moving, standing, type Leg } from '../testing/routes';
 import { stretchesOf } from './geometry';
 
@@ -8,30 +8,27 @@ function driving(minutes: number, kmPerHour: number): Leg {
 
 const FROM_LIGHT_TO_LIGHT = [moving(16, 4), moving(240, 11), moving(16, 4), standing(35)];
 
-describe.each(['true', 'none', 'zero'] as const)(
-  'with %s as the reported speed',
-  (reportedSpeed) => {
-    const options = { reportedSpeed, noiseMeters: 2 };
+describe.each(SPEED_READINGS)('with %s as the reported speed', (reportedSpeed) => {
+  const options = { reportedSpeed, noiseMeters: 2 };
 
-    it.each([
-      ['15 minutes at 30 km/h', [driving(15, 30)]],
-      ['10 minutes at 90 km/h and 15 minutes parked', [driving(10, 90), standing(900)]],
-      ['stop-and-go traffic', [standing(20), ...repeat(12, FROM_LIGHT_TO_LIGHT)]],
-    ])('measures 5 km within 100 m before %s', (_, ride) => {
-      const { meters } = measure(fixesAlong([moving(5000), ...ride], options));
+  it.each([
+    ['15 minutes at 30 km/h', [driving(15, 30)]],
+    ['10 minutes at 90 km/h and 15 minutes parked', [driving(10, 90), standing(900)]],
+    ['stop-and-go traffic', [standing(20), ...repeat(12, FROM_LIGHT_TO_LIGHT)]],
+  ])('measures 5 km within 100 m before %s', (_, ride) => {
+    const { meters } = measure(fixesAlong([moving(5000), ...ride], options));
 
-      expect(percentOff(meters, 5000)).toBeLessThan(2);
-    });
+    expect(percentOff(meters, 5000)).toBeLessThan(2);
+  });
 
-    it.each([
-      ['ten 100 m sprints at 9 m/s', 2000, repeat(10, [moving(100, 9), moving(100, 2.5)])],
-      ['5 km at 2:50 /km', 5000, [moving(5000, 1000 / 170)]],
-      ['five times 400 m in 52 s', 3000, repeat(5, [moving(400, 400 / 52), moving(200, 2)])],
-    ])('credits %s', (_, trueMeters, legs) => {
-      expect(percentOff(measure(fixesAlong(legs, options)).meters, trueMeters)).toBeLessThan(2);
-    });
-  },
-);
+  it.each([
+    ['ten 100 m sprints at 9 m/s', 2000, repeat(10, [moving(100, 9), moving(100, 2.5)])],
+    ['5 km at 2:50 /km', 5000, [moving(5000, 1000 / 170)]],
+    ['five times 400 m in 52 s', 3000, repeat(5, [moving(400, 400 / 52), moving(200, 2)])],
+  ])('credits %s', (_, trueMeters, legs) => {
+    expect(percentOff(measure(fixesAlong(legs, options)).meters, trueMeters)).toBeLessThan(2);
+  });
+});
 
 it('tells how far the ride went', () => {
   expect(measure(fixesAlong([moving(5000), driving(15, 30)])).rideMeters).toBe(7500);

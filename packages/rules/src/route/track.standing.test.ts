@@ -1,33 +1,25 @@
-import { measure, percentOff, repeat } from '../testing/measure-fixes';
+import { measure, percentOff, repeat, SEEDS, SPEED_READINGS } from '../testing/measure-fixes';
 import { fixesAlong, moving, standing } from '../testing/routes';
 
-const SEEDS = [1, 2, 3, 4, 5];
+describe.each(SPEED_READINGS)('with %s as the reported speed', (reportedSpeed) => {
+  it('adds nothing in ten minutes of standing with 3 m of noise', () => {
+    const fixes = fixesAlong([standing(600)], { reportedSpeed, noiseMeters: 3 });
 
-describe.each(['true', 'none', 'zero'] as const)(
-  'with %s as the reported speed',
-  (reportedSpeed) => {
-    it('adds nothing in ten minutes of standing with 3 m of noise', () => {
-      const fixes = fixesAlong([standing(600)], { reportedSpeed, noiseMeters: 3 });
+    expect(measure(fixes).meters).toBe(0);
+  });
 
-      expect(measure(fixes).meters).toBe(0);
-    });
+  it.each(SEEDS)('adds nothing in ten minutes of standing with 3 m of drift (seed %i)', (seed) => {
+    const options = { reportedSpeed, noiseMeters: 3, driftSeconds: 30, seed };
 
-    it.each(SEEDS)(
-      'adds nothing in ten minutes of standing with 3 m of drift (seed %i)',
-      (seed) => {
-        const options = { reportedSpeed, noiseMeters: 3, driftSeconds: 30, seed };
+    expect(measure(fixesAlong([standing(600)], options)).meters).toBe(0);
+  });
 
-        expect(measure(fixesAlong([standing(600)], options)).meters).toBe(0);
-      },
-    );
+  it('keeps the way up to a stop when fixes come every 15 s', () => {
+    const fixes = fixesAlong([moving(520, 2), standing(60)], { reportedSpeed });
 
-    it('keeps the way up to a stop when fixes come every 15 s', () => {
-      const fixes = fixesAlong([moving(520, 2), standing(60)], { reportedSpeed });
-
-      expect(measure(fixes.filter((_, second) => second % 15 === 0)).meters).toBe(520);
-    });
-  },
-);
+    expect(measure(fixes.filter((_, second) => second % 15 === 0)).meters).toBe(520);
+  });
+});
 
 describe('standing', () => {
   it.each(SEEDS)('adds under 5 m at a traffic light with 3 m of noise (seed %i)', (seed) => {

@@ -1,4 +1,5 @@
 import { aRecording } from '../testing/builders';
+import { SPEED_READINGS } from '../testing/measure-fixes';
 import { fixesAlong, moving, ROUTE_STARTED_AT, standing } from '../testing/routes';
 import type { Fix } from '../types';
 import { stretchesOf } from './geometry';
@@ -95,37 +96,34 @@ describe('a pause', () => {
   });
 });
 
-describe.each(['true', 'none', 'zero'] as const)(
-  'with %s as the reported speed',
-  (reportedSpeed) => {
-    const options = { reportedSpeed, noiseMeters: 1 };
+describe.each(SPEED_READINGS)('with %s as the reported speed', (reportedSpeed) => {
+  const options = { reportedSpeed, noiseMeters: 1 };
 
-    it('gives the pace of the last ten seconds', () => {
-      const track = trackOf(fixesAlong([moving(300, 3), moving(60, 4)], { reportedSpeed }));
+  it('gives the pace of the last ten seconds', () => {
+    const track = trackOf(fixesAlong([moving(300, 3), moving(60, 4)], { reportedSpeed }));
 
-      expect(track.currentPace(at(115))).toBeCloseTo(250, -0.5);
-    });
+    expect(track.currentPace(at(115))).toBeCloseTo(250, -0.5);
+  });
 
-    it('senses running', () => {
-      expect(trackOf(fixesAlong([moving(300, 3)], options)).motion(at(100))).toBe('moving');
-    });
+  it('senses running', () => {
+    expect(trackOf(fixesAlong([moving(300, 3)], options)).motion(at(100))).toBe('moving');
+  });
 
-    it('senses a stop', () => {
-      const track = trackOf(fixesAlong([moving(300, 3), standing(15)], options));
+  it('senses a stop', () => {
+    const track = trackOf(fixesAlong([moving(300, 3), standing(15)], options));
 
-      expect(track.motion(at(115))).toBe('still');
-    });
+    expect(track.motion(at(115))).toBe('still');
+  });
 
-    it('senses the runner setting off while paused', () => {
-      const track = createTrack(ROUTE_STARTED_AT);
-      track.pause(at(110));
+  it('senses the runner setting off while paused', () => {
+    const track = createTrack(ROUTE_STARTED_AT);
+    track.pause(at(110));
 
-      track.addFixes(fixesAlong([moving(300, 3), standing(60), moving(15, 3)], options));
+    track.addFixes(fixesAlong([moving(300, 3), standing(60), moving(15, 3)], options));
 
-      expect(track.motion(at(165))).toBe('moving');
-    });
-  },
-);
+    expect(track.motion(at(165))).toBe('moving');
+  });
+});
 
 it('does not take one report of no speed for a stop', () => {
   const track = trackOf(fixesAlong([moving(150, 1.5), standing(1)]));

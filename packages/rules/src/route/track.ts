@@ -10,7 +10,7 @@ import { createStandingGate } from './standing-gate';
 const WORST_ACCURACY_METERS = 50;
 
 /** A run's route and distance, built up from raw fixes. Times are epoch milliseconds. */
-export type Track = {
+type Track = {
   addFixes(fixes: Fix[]): void;
   pause(t: number): void;
   resume(t: number): void;

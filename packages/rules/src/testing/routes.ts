@@ -26,7 +26,7 @@ export type FixOptions = {
 };
 
 export const ROUTE_STARTED_AT = Date.parse('2026-05-04T07:00:00Z');
-export const ROUTE_ORIGIN: Position = { lat: 48.8566, lng: 2.3522 };
+const ROUTE_ORIGIN: Position = { lat: 48.8566, lng: 2.3522 };
 
 export function moving(meters: number, metersPerSecond = 10 / 3, headingDegrees = 0): Leg {
   return { seconds: meters / metersPerSecond, metersPerSecond, headingDegrees };
