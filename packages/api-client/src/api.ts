@@ -6,7 +6,7 @@ import { createSend, type Call, type Fetch, type Send } from './send';
 import { createSessionKeeper } from './session-keeper';
 import { createUserApi, type UserApi } from './user-api';
 
-export type ApiOptions = {
+type ApiOptions = {
   baseUrl: string;
   fetch: Fetch;
   tokens: Tokens;

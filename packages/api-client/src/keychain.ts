@@ -32,8 +32,8 @@ export function createKeychain(tokens: Tokens): Keychain {
     },
 
     rotate(used, next) {
-      const continues = rotation?.latest.refreshToken === used.refreshToken;
-      const spentBefore = continues && rotation ? rotation.spentTokens : [];
+      const spentBefore =
+        rotation?.latest.refreshToken === used.refreshToken ? rotation.spentTokens : [];
       rotation = { spentTokens: [...spentBefore, used.refreshToken], latest: next };
     },
   };

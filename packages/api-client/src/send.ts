@@ -1,3 +1,5 @@
+import pTimeout from 'p-timeout';
+
 import { localError } from './api-error';
 import { createClient, type Client } from './generated/client';
 import type { Reply } from './replies';
@@ -37,14 +39,12 @@ function withTimeout<Result>(
   work: (signal: AbortSignal) => Promise<Result>,
 ): Promise<Result> {
   const controller = new AbortController();
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => {
-      reject(localError('timeout'));
+  return pTimeout(work(controller.signal), {
+    milliseconds: timeoutMs,
+    fallback(): never {
       controller.abort();
-    }, timeoutMs);
-    work(controller.signal)
-      .finally(() => clearTimeout(timer))
-      .then(resolve, reject);
+      throw localError('timeout');
+    },
   });
 }
 

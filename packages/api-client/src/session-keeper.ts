@@ -5,7 +5,7 @@ import type { Keychain } from './keychain';
 import { dataOf, errorOf, isUnauthorized } from './replies';
 import type { Send } from './send';
 
-export type SessionKeeper = {
+type SessionKeeper = {
   /** Throws a 401 if nobody, or somebody else, is signed in. */
   sessionOf(userId: string): Promise<Session>;
   /** The session to use in place of one whose access token was refused. */
