@@ -1,5 +1,2 @@
 /** The line around every character and object: a deep plum, which is softer than black. */
 export const OUTLINE = '#33203a';
-
-export const LIGHT_PAGE = '#ffffff';
-export const DARK_PAGE = '#161616';

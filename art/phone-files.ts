@@ -56,11 +56,14 @@ export function phoneFiles(layers: PetLayer[]): ArtFile[] {
   ];
 }
 
-function avatar({ form, frames }: PetLayer): Picture {
+function avatar({ name, form, frames }: PetLayer): Picture {
+  const [standing] = frames;
+  if (!standing) throw new Error(`${name} has no frames.`);
+
   const { x, y, picture } = FIGURES[form].head.skull;
   const left = x + Math.ceil((picture.width - AVATAR_SIZE) / 2);
   const top = y - ROOM_FOR_EARS;
-  return compose(AVATAR_SIZE, AVATAR_SIZE, [at(sheet(frames.slice(0, 1), 1), -left, -top)]);
+  return compose(AVATAR_SIZE, AVATAR_SIZE, [at(standing, -left, -top)]);
 }
 
 function icon(art: ItemArt): Picture {

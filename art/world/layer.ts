@@ -4,7 +4,7 @@ import { scatterPoint } from '@/features/pet/scene/scatter-point';
 import { at, compose, plot, type Layer, type Picture } from '../picture';
 
 /** Pixels to the right of the pet, and above the ground that it stands on. */
-export type Spot = [right: number, up: number];
+type Spot = [right: number, up: number];
 
 /** One layer of a backdrop. What crosses a side comes back in at the other, so that it tiles. */
 export function tilingLayer(...parts: Layer[][]): Picture {
