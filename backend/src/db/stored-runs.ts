@@ -15,7 +15,7 @@ import { deletedRuns, recordings, runs } from './tables';
 /** A run's id means nothing without its owner's, so every query here takes both. */
 export type RunKey = { userId: string; runId: string };
 
-export type StoredRun = { facts: RunFacts; trimmedTo?: string | null };
+type StoredRun = { facts: RunFacts; trimmedTo?: string | null };
 
 export type PackedRecording = Omit<Recording, 'route'> & { route?: Buffer };
 

@@ -80,8 +80,8 @@ function isEmpty(value: unknown): boolean {
 
 /** A time in seconds, or counted from the run's start, is a thousandth of the start or less. */
 function isTimedInMilliseconds({ route, startedAt }: Recording): boolean {
-  const isFarTooSmall = (route?.[0]?.t ?? Infinity) < Date.parse(startedAt) / 100;
-  return !isFarTooSmall;
+  const firstPoint = route?.[0];
+  return !firstPoint || firstPoint.t >= Date.parse(startedAt) / 100;
 }
 
 /** Zod describes every fault that it finds, which takes seconds when each point has some. */

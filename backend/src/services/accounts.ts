@@ -14,7 +14,7 @@ import { pets, users } from '../db/tables';
 import type { Context } from './context';
 import { Refusal } from './refusal';
 
-export type AccountAtRevision = { account: Account; revision: string };
+type AccountAtRevision = { account: Account; revision: string };
 
 /** `change` writes its rows, and passes the facts as they then stand to `settleChange`. */
 export function changeAccount<Result>(

@@ -24,7 +24,7 @@ import { changeAccount, readFactsToSettle, settleChange } from './accounts';
 import type { Context } from './context';
 import { requireRun } from './lookups';
 import { Refusal } from './refusal';
-import { settleWithRun, withOutcome, type RunWithTotals } from './run-facts';
+import { settleWithRun, withOutcome, type RunWithTotals } from './settle-run';
 
 export function getRun({ db }: Context, key: RunKey): Promise<Run & { route?: RoutePoint[] }> {
   return inSnapshot(db, async (tx) => {

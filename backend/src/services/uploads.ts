@@ -24,10 +24,10 @@ import { withUserLocked } from './accounts';
 import type { Context } from './context';
 import { requirePet } from './lookups';
 import { Refusal } from './refusal';
-import { settleWithRun, type RunWithTotals } from './run-facts';
+import { settleWithRun, type RunWithTotals } from './settle-run';
 
 /** After a conflict nothing has changed, and `stored` holds the run that was in the way. */
-export type Upload = { stored: RunWithTotals; isConflict: boolean };
+type Upload = { stored: RunWithTotals; isConflict: boolean };
 
 type Prepared = { facts: RecordingFacts; packed: PackedRecording };
 
