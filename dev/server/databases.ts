@@ -27,7 +27,8 @@ export async function createThrowAwayDatabase(): Promise<ThrowAwayDatabase> {
   const name = `kilopaw_test_${randomBytes(6).toString('hex')}`;
   const url = withDatabase(devDatabaseUrl(), name);
   await createDatabase(url);
-  return { url, drop: () => runSqlOnServer(url, `drop database ${name} with (force)`) };
+  // Not `with (force)`, which fails for all but a superuser while autovacuum is at work.
+  return { url, drop: () => runSqlOnServer(url, `drop database ${name}`) };
 }
 
 export async function withConnection<Result>(
