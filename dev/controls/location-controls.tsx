@@ -15,7 +15,7 @@ import type { StandIns } from '../stand-ins';
 import { COURSES, type CourseCode } from '../stand-ins/courses';
 import { ChoiceRow } from './choice-row';
 
-const ROUTES = Object.fromEntries(
+const COURSE_CHOICES = Object.fromEntries(
   Object.entries(COURSES).map(([code, { name, meters }]) => [
     `${name} ${formatMilestone(meters, 'km')}`,
     code as CourseCode,
@@ -48,7 +48,7 @@ export function LocationControls({ standIns }: { standIns: StandIns }): ReactEle
       <Card>
         <ChoiceRow
           label="Course"
-          choices={ROUTES}
+          choices={COURSE_CHOICES}
           value={recording ? undefined : course}
           onChange={(chosen) => set({ course: chosen, recording: null })}
         />

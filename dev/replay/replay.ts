@@ -28,6 +28,7 @@ function replayFile(file: string): Replay {
   try {
     // npm runs a script in the project's root, and passes on where the command was typed.
     const bytes = readFileSync(path.resolve(process.env.INIT_CWD ?? '', file));
+    // Unlike `toString`, this drops the byte order mark that Windows tools write.
     const recording = parseRecordingFile(new TextDecoder().decode(bytes));
     const name = recording.name || path.parse(file).name;
     return { ...cleanFixes(recording), name, fixCount: recording.fixes.length };

@@ -1,7 +1,7 @@
 import closeWithGrace from 'close-with-grace';
 
-import { runCommand } from './command-line';
 import { SEASONED_RUNNER } from './logins';
+import { runCommand } from './run-command';
 import { startDevBackend } from './start-dev-backend';
 
 runCommand(async () => {

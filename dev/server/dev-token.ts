@@ -1,4 +1,5 @@
-import { backendPort, runCommand } from './command-line';
+import { backendPort } from './ports';
+import { runCommand } from './run-command';
 import { signInByName } from './sign-in-by-name';
 
 runCommand(async () => {

@@ -3,8 +3,9 @@ import path from 'node:path';
 
 import concurrently from 'concurrently';
 
-import { appPort, runCommand } from './command-line';
-import { requireFreePort, startDevBackend } from './start-dev-backend';
+import { appPort, requireFreePort } from './ports';
+import { runCommand } from './run-command';
+import { startDevBackend } from './start-dev-backend';
 
 const REPOSITORY_ROOT = path.join(__dirname, '../..');
 
@@ -44,7 +45,7 @@ async function runOnPhone(platform: 'ios' | 'android'): Promise<void> {
   const build = `expo run:${platform} --no-bundler --device`;
   const serve = `expo start dev --dev-client --scheme kilopaw --port ${appPort()}`;
   await runExpo(`${build} && ${serve}`, {
-    EXPO_PUBLIC_REAL_DEVICE: '1',
+    EXPO_PUBLIC_REAL_DEVICE: process.env.EXPO_PUBLIC_REAL_DEVICE || '1',
     EXPO_PUBLIC_API_URL: backend.url,
   }).finally(backend.close);
 }

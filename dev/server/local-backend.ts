@@ -1,12 +1,12 @@
 import cors from '@fastify/cors';
 import { openServer, readSettings, type ServerOptions, type Settings } from '@kilopaw/backend';
 import type { FastifyInstance } from 'fastify';
-import getPort from 'get-port';
 import { allowInsecureRequests } from 'openid-client';
 
 import { SIGNED_IN_PATH } from '../browser/paths';
 import { startLocalIssuer } from './issuer/local-issuer';
 import { localEnvironment } from './local-environment';
+import { holdPort } from './ports';
 
 const LOOPBACK = '127.0.0.1';
 
@@ -28,16 +28,18 @@ export async function startLocalBackend(options: LocalBackendOptions): Promise<L
   const { databaseUrl, networkAddress, appOrigins = [] } = options;
   const listenHost = networkAddress ? '0.0.0.0' : LOOPBACK;
   const host = networkAddress ?? LOOPBACK;
-  const port = options.port ?? (await getPort({ host: listenHost }));
-  const url = `http://${host}:${port}`;
+  const usual = readSettings(localEnvironment(databaseUrl));
+
+  // Tests start many backends at once, and another could take the port during the migration.
+  const held = await holdPort(listenHost, options.port);
+  const url = `http://${host}:${held.port}`;
 
   const issuer = await startLocalIssuer(listenHost, `${url}/auth/callback`);
-  const usual = readSettings(localEnvironment(databaseUrl));
   // The plain-HTTP addresses go in after the settings are checked, which would refuse them.
   const settings: Settings = {
     ...usual,
     HOST: listenHost,
-    PORT: port,
+    PORT: held.port,
     PUBLIC_URL: url,
     OIDC_ISSUER: `http://${host}:${issuer.port}/.well-known/openid-configuration`,
     APP_REDIRECT_URIS: [
@@ -48,7 +50,8 @@ export async function startLocalBackend(options: LocalBackendOptions): Promise<L
   };
 
   try {
-    const app = await listen(settings, options);
+    const app = await openLocalServer(settings, options).finally(held.release);
+    await listenOrClose(app, settings);
     return { url, settings, close: () => app.close().finally(issuer.close) };
   } catch (error) {
     issuer.close();
@@ -56,9 +59,12 @@ export async function startLocalBackend(options: LocalBackendOptions): Promise<L
   }
 }
 
-async function listen(settings: Settings, options: LocalBackendOptions): Promise<FastifyInstance> {
+function openLocalServer(
+  settings: Settings,
+  options: LocalBackendOptions,
+): Promise<FastifyInstance> {
   const { now, logStream, issuerExtensions = [], appOrigins = [] } = options;
-  const app = await openServer(settings, {
+  return openServer(settings, {
     now,
     logStream,
     issuerExtensions: [allowInsecureRequests, ...issuerExtensions],
@@ -75,9 +81,11 @@ async function listen(settings: Settings, options: LocalBackendOptions): Promise
       });
     },
   });
+}
+
+async function listenOrClose(app: FastifyInstance, settings: Settings): Promise<void> {
   try {
     await app.listen({ host: settings.HOST, port: settings.PORT });
-    return app;
   } catch (error) {
     await app.close();
     throw error;

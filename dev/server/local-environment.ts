@@ -1,3 +1,5 @@
+import { readSettings, type Settings } from '@kilopaw/backend';
+
 import { ISSUER_CLIENT } from './issuer/local-issuer';
 
 /** The settings that the backend requires. The addresses are under a name that never resolves. */
@@ -12,4 +14,18 @@ export function localEnvironment(databaseUrl: string): Record<string, string> {
     HOST: '127.0.0.1',
     LOG_LEVEL: 'warn',
   };
+}
+
+/** The settings that a developer may change from the shell, checked as in production. */
+export function adjustableSettings(
+  databaseUrl: string,
+  shell: Record<string, string | undefined>,
+): Pick<Settings, 'REQUESTS_PER_MINUTE' | 'LOG_LEVEL'> {
+  const usual = localEnvironment(databaseUrl);
+  const { REQUESTS_PER_MINUTE, LOG_LEVEL } = readSettings({
+    ...usual,
+    REQUESTS_PER_MINUTE: shell.REQUESTS_PER_MINUTE,
+    LOG_LEVEL: shell.LOG_LEVEL || usual.LOG_LEVEL,
+  });
+  return { REQUESTS_PER_MINUTE, LOG_LEVEL };
 }

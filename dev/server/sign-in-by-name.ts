@@ -2,9 +2,9 @@ import { createHash, randomBytes } from 'node:crypto';
 
 import { createApi, type Api, type Session, type UserApi } from '@kilopaw/api-client';
 
-export const APP_REDIRECT_URI = 'kilopaw://signed-in';
+const APP_REDIRECT_URI = 'kilopaw://signed-in';
 
-export type Grant = { code: string; codeVerifier: string };
+type Grant = { code: string; codeVerifier: string };
 
 /** `session` holds the tokens as first issued. `api` refreshes its own copy when it has to. */
 export type SignedInRunner = { session: Session; api: UserApi };

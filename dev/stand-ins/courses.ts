@@ -1,6 +1,6 @@
 import { metersBetween, moveBy, type Position } from '@kilopaw/rules';
 
-export type Course = { name: string; meters: number; positionAt(meters: number): Position };
+type Course = { name: string; meters: number; positionAt(meters: number): Position };
 
 /** East and north on a sketch of any scale. */
 type Corner = [east: number, north: number];

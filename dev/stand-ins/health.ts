@@ -7,7 +7,7 @@ import type { Storage } from '@/device/storage/types';
 const STORAGE_KEY = 'health';
 const SECONDS_PER_METER = 0.33;
 
-export type HealthCondition = 'working' | 'missing' | 'outdated' | 'locked' | 'throwing' | 'silent';
+type HealthCondition = 'working' | 'missing' | 'outdated' | 'locked' | 'throwing' | 'silent';
 
 type HealthMemory = {
   workouts: Workout[];

@@ -5,7 +5,7 @@ import path from 'node:path';
 
 import { aRecording } from '@kilopaw/rules/testing';
 
-import { runCommand } from '@/dev/server/command-line';
+import { runCommand } from '@/dev/server/run-command';
 import { startTestBackend, type TestBackend } from '@/dev/server/test-backend';
 
 import { version } from '../../package.json';

@@ -17,7 +17,7 @@ const HTML = { 'content-type': 'text/html; charset=utf-8' };
 
 export const ISSUER_CLIENT = { id: 'kilopaw-dev', secret: 'only-for-the-local-issuer' };
 
-export type LocalIssuer = { port: number; close(): void };
+type LocalIssuer = { port: number; close(): void };
 
 /** A real OpenID Connect provider, on a free port, that lets anyone in by name. */
 export async function startLocalIssuer(host: string, callbackUrl: string): Promise<LocalIssuer> {

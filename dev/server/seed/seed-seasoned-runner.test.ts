@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { startTestBackend } from '../test-backend';
 import { SEASONED_RUNNER } from '../logins';
+import { startTestBackend } from '../test-backend';
 import { seedSeasonedRunner } from './seed-seasoned-runner';
 
 const backend = await startTestBackend();

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { UserApi } from '@kilopaw/api-client';
 import { canAdopt, priceOf, type ItemCode } from '@kilopaw/rules';
-import { addMinutes, startOfDay, subDays } from 'date-fns';
+import { addHours, addMinutes, startOfDay, subDays } from 'date-fns';
 
 import { withConnection } from '../databases';
 import { startLocalBackend } from '../local-backend';
@@ -30,7 +30,7 @@ export function seedSeasonedRunner(databaseUrl: string): Promise<void> {
 
     // The history goes through the real API, on a backend whose clock follows the story.
     const today = new Date();
-    const clock = { time: addMinutes(startOfDay(subDays(today, HISTORY_DAYS)), 12 * 60) };
+    const clock = { time: addHours(startOfDay(subDays(today, HISTORY_DAYS)), 12) };
     const backend = await startLocalBackend({ databaseUrl, now: () => clock.time });
     try {
       const earlier = await signInByName(backend.url, SEASONED_RUNNER);

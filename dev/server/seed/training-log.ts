@@ -2,7 +2,7 @@ import { DEFAULT_STRIDE_METERS, metersForSteps, routeMeters, type Recording } fr
 import { seededRandom } from '@kilopaw/rules/testing';
 import { addMinutes, addSeconds, startOfDay, subDays } from 'date-fns';
 
-import { generateLoop } from './courses';
+import { generateLoop } from './generate-loop';
 
 export const HISTORY_DAYS = 100;
 
@@ -12,7 +12,7 @@ const HOLIDAY = { fromDaysAgo: 75, toDaysAgo: 68 };
 type Kind = 'phone' | 'watch' | 'treadmill' | 'garmin';
 type Outing = { kind: Kind; hour: number; km: number; secondsPerKm: number; title?: string };
 
-export type LoggedRun = { recording: Recording; title?: string };
+type LoggedRun = { recording: Recording; title?: string };
 
 /** By weekday, where 0 is Sunday. */
 const USUAL_WEEK: Record<number, Outing[]> = {

@@ -23,7 +23,7 @@ export type WatchAppState = {
   metersPerSecond: number;
 };
 
-export type WatchApp = {
+type WatchApp = {
   store: StoreApi<WatchAppState>;
   start(mode: RunMode): void;
   command(status: RunStatus): void;

@@ -1,3 +1,4 @@
+import { sumOf } from '@kilopaw/rules';
 import { fixesAlong } from '@kilopaw/rules/testing';
 
 import type { LiveMessage, RecordingMessage } from '@/features/watch/protocol/messages';
@@ -32,8 +33,8 @@ export function figuresOf(workout: Workout): NonNullable<LiveMessage['figures']>
   const activeLegs = workout.legs.filter((leg) => !leg.isPaused);
   const metersPerSecond = workout.legs.at(-1)?.metersPerSecond ?? 0;
   return {
-    meters: activeLegs.reduce((sum, leg) => sum + leg.seconds * leg.metersPerSecond, 0),
-    activeSeconds: activeLegs.reduce((sum, leg) => sum + leg.seconds, 0),
+    meters: sumOf(activeLegs, (leg) => leg.seconds * leg.metersPerSecond),
+    activeSeconds: sumOf(activeLegs, (leg) => leg.seconds),
     secondsPerKm: metersPerSecond > 0 ? 1000 / metersPerSecond : undefined,
     heartRate: heartRateAt(metersPerSecond),
   };

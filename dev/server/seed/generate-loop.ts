@@ -1,4 +1,4 @@
-import { moveBy, type Position, type RoutePoint } from '@kilopaw/rules';
+import { moveBy, type Offset, type Position, type RoutePoint } from '@kilopaw/rules';
 
 /** A park in Edinburgh. */
 const HOME: Position = { lat: 55.9412, lng: -3.1923 };
@@ -6,7 +6,6 @@ const SECONDS_PER_POINT = 3;
 const BENDS = [2, 3, 5, 8, 13];
 
 type Random = () => number;
-type Offset = { eastMeters: number; northMeters: number };
 type Effort = { startedAtMs: number; meters: number; secondsPerKm: number };
 
 /** A winding loop of about the given length, run at a pace that drifts as on hills. */
