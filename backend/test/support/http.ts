@@ -1,4 +1,4 @@
-export type Answer = { status: number; headers: Headers; text: string; body: unknown };
+type Answer = { status: number; headers: Headers; text: string; body: unknown };
 
 type Sent = {
   token?: string;

@@ -11,6 +11,9 @@ import { localEnvironment } from '@/dev/server/local-environment';
 
 const BACKEND_FOLDER = path.join(__dirname, '../..');
 
+/** What npm needs, and where `pg` finds whatever DATABASE_URL leaves out. */
+const INHERITED_VARIABLE = /^(PATH|HOME|USER|PG\w+)$/;
+
 export const BUILT_SERVER = path.join(BACKEND_FOLDER, 'dist/main.js');
 
 export type ProductionServer = {
@@ -40,9 +43,7 @@ export async function startProductionServer(
     env: {
       ...localEnvironment(databaseUrl),
       NODE_ENV: 'production',
-      PGPASSWORD: process.env.PGPASSWORD,
-      PATH: process.env.PATH,
-      HOME: process.env.HOME,
+      ...inheritedEnvironment(),
       PORT: String(port),
       LOG_LEVEL: 'info',
       ...environment,
@@ -66,4 +67,9 @@ export async function startProductionServer(
       return child.exitCode;
     },
   };
+}
+
+function inheritedEnvironment(): Record<string, string | undefined> {
+  const variables = Object.entries(process.env);
+  return Object.fromEntries(variables.filter(([name]) => INHERITED_VARIABLE.test(name)));
 }

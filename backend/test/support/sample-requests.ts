@@ -6,8 +6,8 @@ import type { TestBackend } from '@/dev/server/test-backend';
 
 import { aRoutedRecording, aRunnerWithGems, minutesInto, type Runner } from './runners';
 
-export type Belongings = { petId: string; runId: string; ownedId: string };
-export type SampleRequest = { path: string; body?: Record<string, unknown> };
+type Belongings = { petId: string; runId: string; ownedId: string };
+type SampleRequest = { path: string; body?: Record<string, unknown> };
 
 const RECORDING = aRoutedRecording({ meters: 400 });
 
