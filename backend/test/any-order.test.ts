@@ -63,15 +63,28 @@ async function play(steps: Step[]) {
   const bought = new Set<ItemCode>();
 
   async function take(step: Step) {
-    if (step.action === 'buy') {
-      await api.buyItem(step.code, petId);
-      return bought.add(step.code);
+    switch (step.action) {
+      case 'buy':
+        await api.buyItem(step.code, petId);
+        bought.add(step.code);
+        break;
+      case 'upload':
+        await api.putRun(step.run.id, step.run.recording);
+        stored.add(step.run.id);
+        break;
+      case 'delete':
+        await api.deleteRun(step.run.id);
+        stored.delete(step.run.id);
+        break;
+      case 'hide':
+        await api.editRun(step.run.id, { hidden: true });
+        hidden.add(step.run.id);
+        break;
+      case 'show':
+        await api.editRun(step.run.id, { hidden: false });
+        hidden.delete(step.run.id);
+        break;
     }
-    const { id, recording } = step.run;
-    if (step.action === 'upload') return api.putRun(id, recording).then(() => stored.add(id));
-    if (step.action === 'delete') return api.deleteRun(id).then(() => stored.delete(id));
-    await api.editRun(id, { hidden: step.action === 'hide' });
-    return step.action === 'hide' ? hidden.add(id) : hidden.delete(id);
   }
 
   const history: { account: Account; gemsEarned: number; gemsSpent: number }[] = [];

@@ -53,33 +53,36 @@ const routesWithBodies = Object.entries(SIGNED_IN_REQUESTS).filter(
   ([route]) => !route.startsWith('GET'),
 );
 
-it.each(routesWithBodies)('%s meets no body with a server error', async (route, requestFor) => {
-  const runner = await aRunnerWithBelongings(backend);
-  const isUpload = route.startsWith('PUT');
+it.each(routesWithBodies)(
+  '%s never answers a spoilt body with a 5xx',
+  async (route, requestFor) => {
+    const runner = await aRunnerWithBelongings(backend);
+    const isUpload = route.startsWith('PUT');
 
-  const property = fc.asyncProperty(spoilt(requestFor(runner).body), async (body) => {
-    // A repeated upload is not looked at, so each one needs a run id of its own.
-    const { path } = requestFor(isUpload ? { ...runner, runId: anId() } : runner);
-    await expectNoServerError(path, body, runner.token);
-  });
-  await fc.assert(property, { seed: SEED, numRuns: isUpload ? 600 : 80 });
+    const property = fc.asyncProperty(spoilt(requestFor(runner).body), async (body) => {
+      // A repeated upload is not looked at, so each one needs a run id of its own.
+      const { path } = requestFor(isUpload ? { ...runner, runId: anId() } : runner);
+      await expectNoServerError(path, body, runner.token);
+    });
+    await fc.assert(property, { seed: SEED, numRuns: isUpload ? 600 : 80 });
 
-  await expectNoServerError('GET /me', undefined, runner.token);
-  await expectNoServerError('GET /me/export', undefined, runner.token);
-});
+    await expectNoServerError('GET /me', undefined, runner.token);
+    await expectNoServerError('GET /me/export', undefined, runner.token);
+  },
+);
 
 it.each([
   ['POST /auth/session', { code: 'a code', codeVerifier: 'a verifier' }],
   ['POST /auth/refresh', { refreshToken: 'a token' }],
   ['POST /auth/callback', { state: 'a state', code: 'a code' }],
-])('%s meets no body with a server error', async (path, valid) => {
+])('%s never answers a spoilt body with a 5xx', async (path, valid) => {
   const property = fc.asyncProperty(spoilt(valid), (body) => expectNoServerError(path, body));
 
   await fc.assert(property, { seed: SEED, numRuns: 80 });
 });
 
 it.each(['/auth/authorize', '/auth/callback'])(
-  'GET %s meets no query with a server error',
+  'GET %s never answers a spoilt query with a 5xx',
   async (path) => {
     const valid = Object.fromEntries(authorizeUrlFor(backend.url, 'a verifier').searchParams);
     const anyText = fc.oneof(fc.constantFrom(...AWKWARD_TEXTS), fc.string({ unit: 'binary' }));

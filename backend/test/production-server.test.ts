@@ -33,6 +33,16 @@ function cutConnections() {
   );
 }
 
+async function whileDatabaseIsAway<Result>(work: () => Promise<Result>) {
+  await runSqlOnServer(databaseUrl, `alter database ${databaseName} allow_connections false`);
+  try {
+    await cutConnections();
+    return await work();
+  } finally {
+    await runSqlOnServer(databaseUrl, `alter database ${databaseName} allow_connections true`);
+  }
+}
+
 it('is built with nothing from dev/ or test/', async () => {
   const { sources } = JSON.parse(await readFile(`${BUILT_SERVER}.map`, 'utf8'));
 
@@ -122,14 +132,15 @@ describe('once running', () => {
     expect((await vi.waitFor(retry, PATIENTLY)).user.totalMeters).toBe(5000);
   });
 
-  it('is unhealthy while its database is away, and healthy when it is back', async () => {
-    await runSqlOnServer(databaseUrl, `alter database ${databaseName} allow_connections false`);
-    await cutConnections();
-    const whileAway = await send(server, 'GET /health');
+  it('is unhealthy while its database is away', async () => {
+    const answer = await whileDatabaseIsAway(() => send(server, 'GET /health'));
 
-    await runSqlOnServer(databaseUrl, `alter database ${databaseName} allow_connections true`);
+    expect(answer.status).toBe(503);
+  });
 
-    expect(whileAway.status).toBe(503);
+  it('is healthy again once its database is back', async () => {
+    await whileDatabaseIsAway(() => send(server, 'GET /health'));
+
     expect(await isHealthy()).toBe(true);
   });
 });

@@ -46,6 +46,7 @@ describe('the log', () => {
     const secrets = [callbackUrl, appUrl].flatMap(({ searchParams }) =>
       ['code', 'state'].flatMap((name) => searchParams.getAll(name)),
     );
+    expect(secrets).toHaveLength(4);
     expect(logged(secrets)).toEqual([]);
   });
 

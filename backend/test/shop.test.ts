@@ -48,15 +48,26 @@ describe('buying', () => {
 
     expect(await equippedCodes(api)).toEqual(['flower-poppy', 'satchel-post']);
   });
+});
 
-  it('charges again for a second pet, and both wear the item', async () => {
+describe('the same item for a second pet', () => {
+  async function buyDaisyForBothPets() {
     const { api, petId } = await aRunnerWithGems(backend, 2000);
     const secondPet = await api.adoptPet({ id: anId(), name: 'Pip' });
     await api.buyItem('flower-daisy', petId);
-
     const { user } = await api.buyItem('flower-daisy', secondPet.id);
+    return { api, user };
+  }
+
+  it('is charged again', async () => {
+    const { user } = await buyDaisyForBothPets();
 
     expect(user.gems).toBe(1400);
+  });
+
+  it('leaves the first pet wearing its own', async () => {
+    const { api } = await buyDaisyForBothPets();
+
     expect(await equippedCodes(api)).toEqual(['flower-daisy', 'flower-daisy']);
   });
 });
