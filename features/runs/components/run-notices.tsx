@@ -40,7 +40,7 @@ export function SyncFailureNotice({ run }: { run: RunView }): ReactElement | nul
     <Notice
       tone="danger"
       title="Kept on this phone, but not synced"
-      message={`${REFUSAL_ADVICE}\nIts reason: “${run.failure}”`}
+      message={`${REFUSAL_ADVICE}\n\nThe server said: “${run.failure}”`}
     >
       <Button
         compact

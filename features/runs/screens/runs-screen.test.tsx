@@ -93,7 +93,7 @@ describe('a run that the server refuses', () => {
   it('quotes the server’s reason', async () => {
     await openWithRefusedRun();
 
-    expect(screen.getByText(/Its reason: “That date is too far ahead\.”$/)).toBeOnTheScreen();
+    expect(screen.getByText(/The server said: “That date is too far ahead\.”$/)).toBeOnTheScreen();
   });
 
   it('syncs on Retry', async () => {
