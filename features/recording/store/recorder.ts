@@ -23,8 +23,6 @@ import { identityOf } from './run-log';
 import { sensorFor, stopSensors, tryToStartSensor } from './run-sensors';
 import { createRunSession, type RunSession } from './run-session';
 
-export type { Recorder } from './recorder-types';
-
 type RecorderParts = {
   device: Device;
   sync: Pick<Sync, 'saveRecording' | 'deleteRun' | 'hold' | 'release'>;
