@@ -79,14 +79,19 @@ describe('the watch link adapter', () => {
     expect(listener).toHaveBeenCalledWith('{}');
   });
 
-  it('reads and removes a recording by the name that the inbox lists', async () => {
-    const { link, native } = linkWithNativeModule();
+  it('reads a recording by the name that the inbox lists', async () => {
+    const { link } = linkWithNativeModule();
 
     const [name = ''] = await link.listInbox();
-    const text = await link.readFromInbox(name);
-    await link.removeFromInbox(name);
 
-    expect(text).toBe('text of a.json');
+    expect(await link.readFromInbox(name)).toBe('text of a.json');
+  });
+
+  it('removes a recording by its name', async () => {
+    const { link, native } = linkWithNativeModule();
+
+    await link.removeFromInbox('a.json');
+
     expect(native.removeFromInbox).toHaveBeenCalledWith('a.json');
   });
 });

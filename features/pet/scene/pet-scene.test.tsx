@@ -22,13 +22,20 @@ it("takes its light from the phone's own hour when the app comes back", async ()
   expect(screen.getByRole('img', { name: /at dusk/ })).toBeOnTheScreen();
 });
 
-it('answers a tap without growing the pet or asking the server for anything', async () => {
+it('answers a tap with a haptic', async () => {
+  const phone = await renderApp();
+
+  await press(/^Biscuit, a cub/, 'img');
+
+  expect(phone.standIns.haptics.played).toEqual(['select']);
+});
+
+it('earns nothing for a tap, on the phone or from the server', async () => {
   const phone = await renderApp();
   const requestCount = phone.server.requests.length;
 
   await press(/^Biscuit, a cub/, 'img');
 
-  expect(phone.standIns.haptics.played).toEqual(['select']);
   expect(phone.view().activePet.meters).toBe(0);
   expect(phone.server.requests).toHaveLength(requestCount);
 });

@@ -1,16 +1,9 @@
-import {
-  anId,
-  aPet,
-  aRecording,
-  aRun,
-  PET_ID,
-  USER_ID,
-  type AccountChanges,
-} from '@kilopaw/rules/testing';
+import { anId, aPet, aRun, PET_ID, USER_ID, type AccountChanges } from '@kilopaw/rules/testing';
 import { screen } from '@testing-library/react-native';
 
 import { userKey } from '@/features/auth/utils/user-key';
 import { RUNNER, type Phone } from '@/test/support/phone';
+import { queueRun } from '@/test/support/queued-runs';
 import { meanwhile, openTab, press, renderApp } from '@/test/support/render-app';
 
 const TWO_PETS = [
@@ -123,6 +116,16 @@ describe('health import', () => {
     expect(screen.getByText('1 Jul, 08:10')).toBeVisible();
   });
 
+  it('imports a new workout at Check now', async () => {
+    const phone = await openProfile();
+    await toggleImport();
+    phone.standIns.health.addWorkout();
+
+    await press('Check now');
+
+    expect(screen.getByLabelText('Total distance 10.00 km')).toBeVisible();
+  });
+
   it('lists what it skipped and why', async () => {
     const phone = await openProfile({
       runs: [aRun({ meters: 10_000, startedAt: '2026-07-01T07:00:00.000Z' })],
@@ -137,15 +140,23 @@ describe('health import', () => {
     expect(screen.getByText(/Another recording of the same run counts/)).toBeVisible();
   });
 
-  it('stays off after a refusal, with a way to the settings', async () => {
+  it('stays off after a refusal', async () => {
+    const phone = await openProfile();
+    phone.standIns.health.set({ willAllow: false });
+
+    await toggleImport();
+
+    expect(screen.getByRole('switch', { name: /Import runs/ })).not.toBeChecked();
+  });
+
+  it('offers a way to the settings after a refusal', async () => {
     const phone = await openProfile();
     phone.standIns.health.set({ willAllow: false });
     const openSettings = jest.spyOn(phone.standIns.health, 'openSettings');
-
     await toggleImport();
+
     await press('Open Settings');
 
-    expect(screen.getByRole('switch', { name: /Import runs/ })).not.toBeChecked();
     expect(openSettings).toHaveBeenCalled();
   });
 
@@ -200,13 +211,7 @@ describe('account', () => {
   it('warns of unsynced runs before signing out', async () => {
     const phone = await openProfile();
     await goOffline(phone);
-    await meanwhile(() =>
-      phone.services.sync.saveRecording({
-        userId: USER_ID,
-        runId: anId(),
-        recording: aRecording(),
-      }),
-    );
+    await meanwhile(() => queueRun(phone));
 
     await press(/Sign out/);
 

@@ -43,13 +43,21 @@ describe('an outdoor run', () => {
     expect((await phone.finish()).petId).toBe(PET_ID);
   });
 
-  it('leaves neither a buffer nor the GPS on', async () => {
+  it('leaves no buffer after Stop', async () => {
     const phone = await aRecordingPhone();
     await phone.goAlong([moving(1000)]);
 
     await phone.stop();
 
     expect(phone.bufferKeys()).toEqual([]);
+  });
+
+  it('switches the GPS off at Stop', async () => {
+    const phone = await aRecordingPhone();
+    await phone.goAlong([moving(1000)]);
+
+    await phone.stop();
+
     expect(phone.standIns.location.isStarted()).toBe(false);
   });
 

@@ -10,13 +10,21 @@ async function runningWithCues(account?: AccountChanges) {
   return phone;
 }
 
-it('marks each split with a haptic, and says nothing until cues are turned on', async () => {
+it('marks each split with a haptic', async () => {
   const phone = await aRecordingPhone();
   await phone.go();
 
   await phone.advance(11 * MINUTES);
 
   expect(phone.standIns.haptics.played).toEqual(['success', 'success']);
+});
+
+it('says nothing until cues are turned on', async () => {
+  const phone = await aRecordingPhone();
+  await phone.go();
+
+  await phone.advance(11 * MINUTES);
+
   expect(phone.spoken()).toEqual([]);
 });
 

@@ -68,10 +68,15 @@ describe('browsing', () => {
     expect(screen.queryByText(/\bkm\b/)).toBeNull();
   });
 
-  it('adds gems spent from a deleted run to the running left', async () => {
+  it('says how many gems were spent from a deleted run', async () => {
     await openShop(100, { ownedItems: [DAISY_ON] });
 
     expect(screen.getByText(/first make up 200 gems/)).toBeOnTheScreen();
+  });
+
+  it('adds gems spent from a deleted run to the running left', async () => {
+    await openShop(100, { ownedItems: [DAISY_ON] });
+
     expect(screen.getByLabelText(/^Try on Poppy/)).toHaveTextContent(/Run 50.00 km more/);
   });
 
@@ -128,16 +133,27 @@ describe('buying', () => {
     expect(button('Buy for 300 gems')).toBeDisabled();
   });
 
-  it('disables Buy again when the server finds that another phone spent the gems', async () => {
-    const phone = await openShop(350);
-    phone.server.accountOf(RUNNER).buyItem('flower-poppy', PET_ID);
+  describe('with gems that another phone has spent', () => {
+    async function tryToBuy() {
+      const phone = await openShop(350);
+      phone.server.accountOf(RUNNER).buyItem('flower-poppy', PET_ID);
+      await press('Buy Daisy');
+      await press('Buy for 300 gems');
+    }
 
-    await press('Buy Daisy');
-    await press('Buy for 300 gems');
+    it('says how much running is left', async () => {
+      await tryToBuy();
 
-    expect(screen.getByText('Not enough gems yet. Run 25.00 km more.')).toBeOnTheScreen();
-    await press('Close');
-    expect(button('Buy Daisy')).toBeDisabled();
+      expect(screen.getByText('Not enough gems yet. Run 25.00 km more.')).toBeOnTheScreen();
+    });
+
+    it('disables Buy on the shelf again', async () => {
+      await tryToBuy();
+
+      await press('Close');
+
+      expect(button('Buy Daisy')).toBeDisabled();
+    });
   });
 
   it('disables Buy after a refusal even before a lower balance arrives', async () => {
@@ -201,15 +217,11 @@ describe('equipping', () => {
 
   it('answers a toggle before the server does', async () => {
     const phone = await openShop(600, { ownedItems: [DAISY_ON, POPPY_OFF] });
-    const { fetch } = phone.server;
-    let letServerAnswer: () => void;
-    const mayAnswer = new Promise<void>((resolve) => (letServerAnswer = resolve));
-    phone.server.fetch = (request) => mayAnswer.then(() => fetch(request));
+    phone.server.switches.delayMs = 1000;
 
     await press(/Poppy/, 'switch');
 
     expect(picture(/wearing a poppy/)).toBeOnTheScreen();
-    await meanwhile(letServerAnswer);
   });
 
   it('puts a toggle back and says so when the change fails', async () => {

@@ -1,4 +1,4 @@
-import { anId, aRecording, USER_ID } from '@kilopaw/rules/testing';
+import { USER_ID } from '@kilopaw/rules/testing';
 
 import { aPhone, RUNNER } from '@/test/support/phone';
 import { queueRun, reconnect, syncStatesOn } from '@/test/support/queued-runs';
@@ -97,11 +97,7 @@ describe('signing out', () => {
   it('keeps a recording that arrives afterwards for its owner’s next sign-in', async () => {
     const phone = await aPhone();
     await phone.services.auth.signOut();
-    await phone.services.sync.saveRecording({
-      userId: USER_ID,
-      runId: anId(),
-      recording: aRecording(),
-    });
+    await queueRun(phone);
     await phone.restart();
 
     await phone.signIn();

@@ -64,34 +64,57 @@ describe('a run on the watch alone', () => {
     expect(pair.phone.onServer().user.totalMeters).toBe(5000);
   });
 
-  it('stays on the watch for as long as the phone cannot store it', async () => {
-    const pair = await afterRunningWithoutPhone();
-    const { standIns, services, settle } = pair.phone;
-    standIns.network.setOffline(true);
-    vi.spyOn(console, 'warn').mockImplementation(() => {});
-    standIns.storage.setFull(true);
+  describe('that reaches a full phone', () => {
+    async function afterFailingToStoreIt() {
+      const pair = await afterRunningWithoutPhone();
+      vi.spyOn(console, 'warn').mockImplementation(() => {});
+      pair.phone.standIns.network.setOffline(true);
+      pair.phone.standIns.storage.setFull(true);
+      await pair.connect();
+      await pair.phone.services.watch.refresh();
+      return pair;
+    }
 
-    await pair.connect();
-    await services.watch.refresh();
-    expect(pair.runsWaitingOnWatch()).toBe(1);
+    it('stays on the watch', async () => {
+      const pair = await afterFailingToStoreIt();
 
-    standIns.storage.setFull(false);
-    await services.watch.refresh();
-    await settle();
-    expect(pair.runsWaitingOnWatch()).toBe(0);
+      expect(pair.runsWaitingOnWatch()).toBe(1);
+    });
+
+    it('leaves the watch once the phone has room', async () => {
+      const { phone, runsWaitingOnWatch } = await afterFailingToStoreIt();
+      phone.standIns.storage.setFull(false);
+
+      await phone.services.watch.refresh();
+      await phone.settle();
+
+      expect(runsWaitingOnWatch()).toBe(0);
+    });
   });
 
-  it('goes to its owner, not to whoever is signed in when it arrives', async () => {
-    const { phone, connect } = await afterRunningWithoutPhone();
-    await phone.services.auth.signOut();
-    await phone.signIn('guest');
+  describe('that arrives while a guest is signed in', () => {
+    async function afterItArrived() {
+      const { phone, connect } = await afterRunningWithoutPhone();
+      await phone.services.auth.signOut();
+      await phone.signIn('guest');
+      await connect();
+      return phone;
+    }
 
-    await connect();
-    expect(phone.view().runs).toEqual([]);
+    it('is not shown to the guest', async () => {
+      const phone = await afterItArrived();
 
-    await phone.services.auth.signOut();
-    await phone.signIn();
-    expect(phone.onServer().user.totalMeters).toBe(5000);
+      expect(phone.view().runs).toEqual([]);
+    });
+
+    it('goes to its owner at their next sign-in', async () => {
+      const phone = await afterItArrived();
+
+      await phone.services.auth.signOut();
+      await phone.signIn();
+
+      expect(phone.onServer().user.totalMeters).toBe(5000);
+    });
   });
 
   it('is erased from both devices when its account has been deleted', async () => {
