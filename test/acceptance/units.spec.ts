@@ -34,10 +34,10 @@ test('miles leave no km in the tabs or in what they open', async ({ page, runner
   await page.getByRole('switch', { name: 'Import runs' }).click();
   await runner.press(/^Skipped workouts/);
   await expectNoKilometres(page, runner, 'typed in by hand');
-  await runner.press('Close');
+  await runner.closeSheet();
   await runner.press(/^Biscuit’s story/);
   await expectNoKilometres(page, runner, 'Adopted');
-  await runner.press('Close');
+  await runner.closeSheet();
   await runner.press(/^Privacy/);
   await expectNoKilometres(page, runner, 'Health data');
   await runner.press('Back');
@@ -58,7 +58,7 @@ test('miles leave no km in the tabs or in what they open', async ({ page, runner
   await expectNoKilometres(page, runner, 'Splits');
   await runner.press(/^Trim the end/);
   await expectNoKilometres(page, runner, 'New distance');
-  await runner.press('Close');
+  await runner.closeSheet();
   await runner.press(/^Delete run/);
   await expectNoKilometres(page, runner, /^Delete$/);
 });

@@ -22,14 +22,14 @@ test('profile of a seasoned runner', async ({ page, runner }) => {
   await page.getByRole('textbox').fill('85');
   await runner.press('Save');
   await capture(page, 'profile-stride');
-  await runner.press('Close');
+  await runner.closeSheet();
 
   await runner
     .button(/’s story/)
     .first()
     .click();
   await capture(page, 'profile-story');
-  await runner.press('Close');
+  await runner.closeSheet();
 
   await runner.press(/^Privacy/);
   await capture(page, 'privacy');
@@ -85,7 +85,7 @@ test('imports', async ({ page, runner }) => {
 
   await runner.press(/^Skipped workouts/);
   await capture(page, 'import-skipped');
-  await runner.press('Close');
+  await runner.closeSheet();
 
   await runner.press(/^Sign out/);
   await capture(page, 'profile-sign-out-unsynced');

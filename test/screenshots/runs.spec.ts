@@ -57,7 +57,8 @@ test('long names, an uncounted run and no connection', async ({ page, runner }) 
   const dropRequest = await holdRequests(page, `**/runs/${runId}`);
   await runner.press(/^Along the whole canal/);
   await capture(page, 'run-loading');
-  await capture(page, 'run-slow', runner.text('Still loading the route'));
+  await expect(runner.text('Still loading the route')).toBeVisible();
+  await capture(page, 'run-slow');
 
   await dropRequest();
   await expect(runner.button('Retry')).toBeVisible();

@@ -65,8 +65,18 @@ export function runnerOn(page: Page) {
     },
 
     button: (name: string | RegExp) => page.getByRole('button', { name, exact: true }),
-    press: (name: string | RegExp) => runner.button(name).click(),
     openTab: (name: string) => page.getByTestId(`tab-${name}`).click(),
+
+    async press(name: string | RegExp) {
+      // A sheet that is still fading out can hold a button of the same name.
+      await expect(runner.button(name)).toHaveCount(1);
+      await runner.button(name).click();
+    },
+
+    async closeSheet() {
+      await runner.press('Close');
+      await expect(runner.button('Close')).toBeHidden();
+    },
 
     /** Text on the screen in front. Other tabs and the screens below it stay in the page. */
     text: (text: string | RegExp) =>
