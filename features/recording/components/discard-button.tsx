@@ -1,15 +1,16 @@
+import { sourceTag, type Run } from '@kilopaw/rules';
 import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { useAccount } from '@/features/account/hooks/use-account';
 
 import { useRecorder } from '../hooks/use-recorder';
+import type { FinishedRun } from '../store/recorder-types';
 
-const WARNING = 'It is deleted for good, with anything that it earned.';
-const WATCH_WARNING = 'Your watch’s recording of it is discarded too.';
-
-export function DiscardButton({ hadWatch }: { hadWatch: boolean }): ReactElement {
+export function DiscardButton({ finished }: { finished: FinishedRun }): ReactElement {
   const recorder = useRecorder();
+  const { runs } = useAccount();
   const [isAsking, setIsAsking] = useState(false);
 
   function discard(): void {
@@ -24,7 +25,7 @@ export function DiscardButton({ hadWatch }: { hadWatch: boolean }): ReactElement
         destructive
         visible={isAsking}
         title="Discard this run?"
-        message={hadWatch ? `${WARNING} ${WATCH_WARNING}` : WARNING}
+        message={warningFor(finished, runs)}
         confirmLabel="Discard run"
         cancelLabel="Keep it"
         onConfirm={discard}
@@ -32,4 +33,12 @@ export function DiscardButton({ hadWatch }: { hadWatch: boolean }): ReactElement
       />
     </>
   );
+}
+
+function warningFor({ runId, hadWatch }: FinishedRun, runs: Run[]): string {
+  const duplicate = runs.find((run) => run.duplicateOf === runId && !run.hidden);
+  const sentences = ['It is deleted for good, with anything that it earned.'];
+  if (hadWatch) sentences.push('Your watch’s recording of it is discarded too.');
+  if (duplicate) sentences.push(`The ${sourceTag(duplicate)} recording counts in its place.`);
+  return sentences.join(' ');
 }

@@ -10,6 +10,7 @@ import {
 import { fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
+import { queueRun } from '@/test/support/queued-runs';
 import { aRecordingPhone, MINUTES } from '@/test/support/recording';
 import { meanwhile, press, showApp } from '@/test/support/render-app';
 
@@ -124,4 +125,21 @@ it('waits for a watch that recorded the run alone', async () => {
   await showApp(phone);
 
   expect(screen.getByText('Your watch’s recording is on its way')).toBeOnTheScreen();
+});
+
+it('says before a discard that another app’s recording will count', async () => {
+  const phone = await summaryOf([moving(1000)]);
+  const { startedAt } = phone.view().runs[0];
+  const copy = {
+    source: 'import',
+    sourceName: 'Strava',
+    externalId: 'copy',
+    startedAt,
+    meters: 1000,
+  };
+  await meanwhile(() => queueRun(phone, 1, copy));
+
+  await press('Discard');
+
+  expect(screen.getByText(/The Strava recording counts in its place/)).toBeOnTheScreen();
 });

@@ -30,7 +30,7 @@ function Summary({ finished }: { finished: FinishedRun }): ReactElement {
       contentStyle={styles.content}
       footer={
         <View style={styles.actions}>
-          <DiscardButton hadWatch={finished.hadWatch} />
+          <DiscardButton finished={finished} />
           <Button label="Done" onPress={done} style={styles.done} />
         </View>
       }
