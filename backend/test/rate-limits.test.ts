@@ -35,7 +35,7 @@ describe('failed sign-ins', () => {
 
   it('do not include the ones that work', async () => {
     await startWith({ FAILED_SIGN_INS_PER_MINUTE: 1 });
-    await signInByName(backend.url, 'ada');
+    await signInByName(backend.url, 'runner');
 
     await expect(signInByName(backend.url, 'grace')).resolves.toHaveProperty('session');
   });

@@ -40,7 +40,7 @@ describe('the log', () => {
   });
 
   it('holds no code or state from the addresses of a sign-in', async () => {
-    const callbackUrl = await logInAtIssuer(authorizeUrlFor(backend.url, 'a verifier'), 'ada');
+    const callbackUrl = await logInAtIssuer(authorizeUrlFor(backend.url, 'a verifier'), 'runner');
     const appUrl = (await follow(callbackUrl)).location;
 
     const secrets = [callbackUrl, appUrl].flatMap(({ searchParams }) =>

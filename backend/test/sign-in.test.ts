@@ -16,7 +16,7 @@ function authorizePathWith(changes: Record<string, string>) {
 }
 
 function issuerAnswer() {
-  return logInAtIssuer(authorizeUrlFor(backend.url, 'a verifier'), 'ada');
+  return logInAtIssuer(authorizeUrlFor(backend.url, 'a verifier'), 'runner');
 }
 
 describe('signing in', () => {
@@ -50,7 +50,7 @@ describe('signing in', () => {
     const authorizeUrl = authorizeUrlFor(backend.url, 'a verifier');
     authorizeUrl.searchParams.set('state', 'a&b=c');
 
-    const { location } = await follow(await logInAtIssuer(authorizeUrl, 'ada'));
+    const { location } = await follow(await logInAtIssuer(authorizeUrl, 'runner'));
 
     expect(location.href).toMatch(/^kilopaw:\/\/signed-in\?code=[\w-]+&state=a%26b%3Dc$/);
   });
@@ -125,19 +125,19 @@ describe('the one-time code', () => {
   const redeem = (body: object) => send(backend, 'POST /auth/session', { body });
 
   it('is refused when made up', async () => {
-    const grant = await obtainGrant(backend.url, 'ada');
+    const grant = await obtainGrant(backend.url, 'runner');
 
     expect((await redeem({ ...grant, code: 'made-up' })).body).toMatchObject(refusal);
   });
 
   it('is refused with another verifier', async () => {
-    const grant = await obtainGrant(backend.url, 'ada');
+    const grant = await obtainGrant(backend.url, 'runner');
 
     expect((await redeem({ ...grant, codeVerifier: 'another' })).body).toMatchObject(refusal);
   });
 
   it('works only once, even for two requests at the same moment', async () => {
-    const grant = await obtainGrant(backend.url, 'ada');
+    const grant = await obtainGrant(backend.url, 'runner');
 
     const answers = await Promise.all([redeem(grant), redeem(grant)]);
 
@@ -145,7 +145,7 @@ describe('the one-time code', () => {
   });
 
   it('is refused after two minutes', async () => {
-    const grant = await obtainGrant(backend.url, 'ada');
+    const grant = await obtainGrant(backend.url, 'runner');
     now = addMinutes(now, 2);
 
     expect((await redeem(grant)).body).toMatchObject(refusal);

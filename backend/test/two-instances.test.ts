@@ -128,7 +128,7 @@ describe('twenty simultaneous requests to two instances', () => {
 });
 
 it("trades one instance's sign-in code at the other", async () => {
-  const body = await obtainGrant(backend.url, 'ada');
+  const body = await obtainGrant(backend.url, 'runner');
 
   expect((await send(second, 'POST /auth/session', { body })).status).toBe(200);
 });

@@ -121,7 +121,7 @@ describe('workouts', () => {
 
   it('keeps the name of a watch’s owner out of the source', async () => {
     const sourceRevision = {
-      source: { name: 'Sam’s Apple Watch', bundleIdentifier: 'com.apple.health.81A4C3D2' },
+      source: { name: 'Runner’s Apple Watch', bundleIdentifier: 'com.apple.health.81A4C3D2' },
       operatingSystemVersion: '11.5.0',
       productType: 'Watch7,1',
     };

@@ -269,6 +269,14 @@ describe('trimming', () => {
     expect(screen.getByLabelText('New distance 1.00 km')).toBeOnTheScreen();
   });
 
+  it('previews the new distance in miles', async () => {
+    const phone = await chooseEndAfterOneKilometre();
+
+    await meanwhile(() => phone.services.sync.updateSettings({ units: 'mi' }));
+
+    expect(screen.getByLabelText('New distance 0.62 mi')).toBeOnTheScreen();
+  });
+
   it('shortens the run, and the totals follow', async () => {
     const phone = await chooseEndAfterOneKilometre();
 

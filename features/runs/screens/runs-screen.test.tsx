@@ -134,6 +134,17 @@ it('lets a screen reader step back through the weeks', async () => {
   expect(chart).toHaveAccessibilityValue({ text: '22 Jun – 28 Jun, 1 run, 5.00 km' });
 });
 
+it('gives a week’s distance in miles', async () => {
+  const run = aRun({ meters: 10_000, startedAt: '2026-06-30T07:00:00.000Z' });
+  await renderApp({ account: { runs: [run], user: { units: 'mi' } } });
+
+  await openTab('Runs');
+
+  expect(screen.getByLabelText('Distance by week')).toHaveAccessibilityValue({
+    text: 'This week, 1 run, 6.21 mi',
+  });
+});
+
 it('opens the run that set a personal best', async () => {
   await openRuns([aRun({ title: 'Park race', bestSeconds: { '5k': 1800 } })]);
 
